@@ -1,0 +1,33 @@
+export const LIGHT_PALETTE = {
+  primary: '#C4432A',
+  onPrimary: '#FFFFFF',
+  primaryContainer: '#FCE6DF',
+  onPrimaryContainer: '#8F2A15',
+  headerGradient: ['#D9573B', '#C4432A'],
+  onHeader: '#FFFFFF',
+  background: '#F7F3F0',
+  surface: '#FFFFFF',
+  text: '#221A17',
+  secondaryText: '#6F625C',
+  outline: '#ECE4DF',
+  level: {high: '#1B9A5F', medium: '#D98A00', low: '#D01F45'},
+  stale: '#A89F9A',
+  series: {left: '#2F6FED', right: '#9A4FD0', case: '#0F8F7E', single: '#C4432A'},
+};
+
+export const DARK_PALETTE = {
+  primary: '#FF9276',
+  onPrimary: '#2E0F07',
+  primaryContainer: '#43251D',
+  onPrimaryContainer: '#FFB5A1',
+  headerGradient: ['#7A2A19', '#3E1911'],
+  onHeader: '#FFFFFF',
+  background: '#151110',
+  surface: '#241E1B',
+  text: '#F6EFEB',
+  secondaryText: '#B5A7A0',
+  outline: '#39302C',
+  level: {high: '#45D08F', medium: '#FFBE4D', low: '#FF6B86'},
+  stale: '#7D726D',
+  series: {left: '#7FA8FF', right: '#CB9BF2', case: '#4FD1BE', single: '#FF9276'},
+};
