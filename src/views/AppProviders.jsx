@@ -4,6 +4,7 @@ import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {PaperProvider} from 'react-native-paper';
 import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider as StoreProvider} from 'react-redux';
+import ConfirmationProvider from './components/ConfirmationProvider';
 import Icon from './components/Icon';
 import RecoveryScreen from './components/RecoveryScreen';
 import SnackbarProvider from './components/SnackbarProvider';
@@ -22,7 +23,9 @@ const AppProviders = ({runtime, children}) => {
           <ServicesContext value={runtime.services}>
             <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
               <ErrorBoundary FallbackComponent={RecoveryScreen}>
-                <SnackbarProvider>{children}</SnackbarProvider>
+                <SnackbarProvider>
+                  <ConfirmationProvider>{children}</ConfirmationProvider>
+                </SnackbarProvider>
               </ErrorBoundary>
             </PaperProvider>
           </ServicesContext>
