@@ -18,7 +18,7 @@ const describeAppleDevice = (macAddress, name, modelId) => ({
 });
 
 export const SAMPLE_DEVICES = {
-  apple: describeAppleDevice('02:EA:00:00:00:01', 'AirPods Pro', 0x0e20),
+  apple: describeAppleDevice('02:EA:00:00:00:01', 'AirPods Pro', '0x0E20'),
   fastPair: {
     macAddress: '02:EA:00:00:00:02',
     name: 'WF-1000XM5',
@@ -37,7 +37,7 @@ export const SAMPLE_DEVICES = {
     modelId: null,
     color: null,
   },
-  unpaired: describeAppleDevice('02:EA:00:00:00:04', 'Beats Fit Pro', 0x1220),
+  unpaired: describeAppleDevice('02:EA:00:00:00:04', 'Beats Fit Pro', '0x1220'),
   // This id has no row in the model table.
-  unknownModel: describeAppleDevice('02:EA:00:00:00:05', 'New AirPods', 0x7e20),
+  unknownModel: describeAppleDevice('02:EA:00:00:00:05', 'New AirPods', '0x7E20'),
 };
