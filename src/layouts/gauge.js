@@ -1,0 +1,48 @@
+import {ARTWORK, getArtworkKey} from '../assets/artwork';
+import {ICON_PATHS} from '../assets/icons';
+import {getLevelRange} from '../rules/levelRange';
+import {createSvgMarkup, createSvgShape} from './shapes';
+
+export const TRACK_OPACITY = 0.16;
+export const PANEL_OPACITY = 0.07;
+
+function getStatusText({level, lastKnownLevel, isCharging, isStale}) {
+  if (level === null) {
+    return lastKnownLevel === null ? null : `was ${lastKnownLevel}%`;
+  }
+  if (isStale) {
+    return 'stale';
+  }
+  if (isCharging) {
+    return 'charging';
+  }
+  return getLevelRange(level) === 'low' ? 'low' : null;
+}
+
+function createGauge(component, formFactor, theme) {
+  const {key, label, level, lastKnownLevel, isCharging, isStale} = component;
+  const isCurrent = level !== null && !isStale;
+  const range = isCurrent ? getLevelRange(level) : null;
+  const statusText = getStatusText(component);
+  return {
+    key,
+    level,
+    fillLevel: level ?? lastKnownLevel,
+    color: isCurrent ? theme.level[range] : theme.stale,
+    textColor: isCurrent ? theme.text : theme.secondaryText,
+    artwork: ARTWORK[getArtworkKey(key, formFactor)],
+    badgeIcons: [isCurrent && isCharging && 'lightning-bolt', range === 'low' && 'exclamation-thick'].filter(Boolean),
+    label,
+    captions: [statusText && `${label} · ${statusText}`, label],
+  };
+}
+
+/** Returns what a ring or a bar shows for each component of a DeviceSummary. `captions` are ordered longest first. */
+export const createGauges = (device, theme) =>
+  device.components.map(component => createGauge(component, device.formFactor, theme));
+
+export function createBadgeShape(box, iconName, color, theme) {
+  const disc = `<circle cx="18" cy="18" r="16.5" fill="${color}" stroke="${theme.onLevel}" stroke-width="3"/>`;
+  const icon = `<path d="${ICON_PATHS[iconName]}" transform="translate(7.2 7.2) scale(0.9)" fill="${theme.onLevel}"/>`;
+  return createSvgShape(box, createSvgMarkup(36, 36, disc + icon));
+}

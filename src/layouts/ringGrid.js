@@ -1,0 +1,95 @@
+import {
+  clampFontSize,
+  clampValue,
+  estimateTextWidth,
+  findFittingText,
+  getLevelWidth,
+  getLineHeight,
+} from './typography';
+
+const MIN_DIAMETER = 14;
+const CELL_GAP_RATIO = 0.12;
+// Rings in one row with the level below read fastest, so another arrangement must give clearly larger rings.
+const PREFERRED_ARRANGEMENT_WEIGHT = 1.15;
+
+function measureCell(diameter, {isInline, hasCaption, gauges}) {
+  const levelFontSize = clampFontSize(diameter * (isInline ? 0.38 : 0.32), 10, 48);
+  const captionFontSize = clampFontSize(diameter * 0.17, 10, 15);
+  const textGap = clampValue(diameter * (isInline ? 0.13 : 0.08), 2, 18);
+  const textHeight = getLineHeight(levelFontSize) + (hasCaption ? getLineHeight(captionFontSize) : 0);
+  const labelWidths = hasCaption ? gauges.map(({label}) => estimateTextWidth(label, captionFontSize)) : [];
+  const textWidth = Math.max(getLevelWidth(levelFontSize), ...labelWidths);
+  const size = isInline
+    ? {width: diameter + textGap + textWidth, height: Math.max(diameter, textHeight)}
+    : {width: Math.max(diameter, textWidth), height: diameter + textGap + textHeight};
+  return {diameter, levelFontSize, captionFontSize, textGap, textWidth, textHeight, ...size};
+}
+
+function fitArrangement(box, arrangement, maxDiameter) {
+  const {gauges, columnCount} = arrangement;
+  const rowCount = Math.ceil(gauges.length / columnCount);
+  const isInsideBox = ({width, height, diameter}) => {
+    const gap = diameter * CELL_GAP_RATIO;
+    return (
+      width * columnCount + gap * (columnCount - 1) <= box.width &&
+      height * rowCount + gap * (rowCount - 1) <= box.height
+    );
+  };
+  let cell = measureCell(Math.floor(Math.min(maxDiameter, box.height / rowCount)), arrangement);
+  while (!isInsideBox(cell) && cell.diameter > MIN_DIAMETER) {
+    cell = measureCell(cell.diameter - 1, arrangement);
+  }
+  const weight = rowCount === 1 && !arrangement.isInline && gauges.length > 1 ? PREFERRED_ARRANGEMENT_WEIGHT : 1;
+  return {...arrangement, rowCount, cell, score: isInsideBox(cell) ? cell.diameter * weight : 0};
+}
+
+function findBestGrid(box, gauges, hasCaption, maxDiameter) {
+  return gauges
+    .flatMap((gauge, index) => [true, false].map(isInline => ({gauges, hasCaption, isInline, columnCount: index + 1})))
+    .map(arrangement => fitArrangement(box, arrangement, maxDiameter))
+    .reduce((best, grid) => (grid.score > best.score ? grid : best));
+}
+
+/** Divides the free space evenly around the cells, but keeps at least `minGap` between them. */
+function distributeCells(start, length, cellLength, cellCount, minGap) {
+  const freeLength = length - cellLength * cellCount;
+  const gap = Math.max(freeLength / (cellCount + 0.6), minGap);
+  const margin = (freeLength - gap * (cellCount - 1)) / 2;
+  return {gap, margin, getStart: index => start + margin + index * (cellLength + gap)};
+}
+
+/** Widens the text of inline cells to their longest caption that fits. */
+function widenInlineCell(box, {gauges, columnCount, hasCaption, cell}) {
+  const ringWidth = cell.width - cell.textWidth;
+  const maxTextWidth = (box.width - cell.diameter * CELL_GAP_RATIO * (columnCount - 1)) / columnCount - ringWidth;
+  const captionWidths = gauges
+    .map(({captions}) => hasCaption && findFittingText(captions, cell.captionFontSize, maxTextWidth))
+    .map(caption => (caption ? estimateTextWidth(caption, cell.captionFontSize) : 0));
+  const textWidth = Math.max(cell.textWidth, ...captionWidths);
+  return {...cell, textWidth, width: ringWidth + textWidth};
+}
+
+/**
+ * Chooses the arrangement that gives the largest rings in `box` and returns one positioned cell for each gauge.
+ * Captions are dropped if they would shrink the rings below `minCaptionedDiameter`.
+ */
+export function arrangeRingCells(box, gauges, {maxDiameter, minCaptionedDiameter, canShowCaptions = true}) {
+  const plainGrid = findBestGrid(box, gauges, false, maxDiameter);
+  const captionedGrid = findBestGrid(box, gauges, true, maxDiameter);
+  const hasRoomForCaptions =
+    captionedGrid.score > 0 && captionedGrid.cell.diameter >= Math.min(plainGrid.cell.diameter, minCaptionedDiameter);
+  const grid = canShowCaptions && hasRoomForCaptions ? captionedGrid : plainGrid;
+  const {columnCount, rowCount, isInline, hasCaption} = grid;
+  const cell = isInline ? widenInlineCell(box, grid) : grid.cell;
+  const minGap = cell.diameter * CELL_GAP_RATIO;
+  const columns = distributeCells(box.x, box.width, cell.width, columnCount, minGap);
+  const rows = distributeCells(box.y, box.height, cell.height, rowCount, minGap);
+  const textWidth = isInline ? cell.textWidth : cell.width + Math.min(columns.gap - 2, 2 * columns.margin);
+
+  return gauges.map((gauge, index) => {
+    const rowIndex = Math.floor(index / columnCount);
+    const emptyColumnCount = Math.max((rowIndex + 1) * columnCount - gauges.length, 0);
+    const x = columns.getStart((index % columnCount) + emptyColumnCount / 2);
+    return {...cell, gauge, isInline, hasCaption, textWidth, x, y: rows.getStart(rowIndex)};
+  });
+}
