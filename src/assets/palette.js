@@ -55,3 +55,16 @@ export const DARK_PALETTE = {
   stale: '#7D726D',
   series: {left: '#7FA8FF', right: '#CB9BF2', case: '#4FD1BE', single: '#FF9276'},
 };
+
+/** Find Nearby is dark in both color schemes. Its hue runs from blue to green as the signal rises. */
+export const FINDER_PALETTE = {
+  secondaryText: '#D3DAD6',
+  panel: '#FFFFFF1A',
+  track: '#FFFFFF2E',
+  warning: '#FFD98A',
+  noSignal: {background: '#171413', glow: '#3D3430', disc: '#6B5E58', accent: '#CDC2BC'},
+  far: {background: '#0C1424', glow: '#17376B', disc: '#3F7BE0', accent: '#A6C6FF'},
+  nearby: {background: '#0A1A20', glow: '#0F4A5C', disc: '#1C9DBA', accent: '#8DE2F3'},
+  close: {background: '#0A1C1A', glow: '#0F5148', disc: '#1BAA94', accent: '#8AF0DB'},
+  veryClose: {background: '#0C1D16', glow: '#145A3B', disc: '#30B878', accent: '#8CF0BC'},
+};
