@@ -65,10 +65,11 @@ function drawPointer(map, layout, {name, latLng, distanceM}) {
 }
 
 function drawUpTo(maxCount, places, drawPlace) {
-  let drawnCount = 0;
+  // GeoNames lists some places twice.
+  const drawnNames = new Set();
   for (const place of places.slice(0, MAX_CANDIDATE_COUNT)) {
-    if (drawnCount < maxCount && drawPlace(place)) {
-      drawnCount++;
+    if (drawnNames.size < maxCount && !drawnNames.has(place.name) && drawPlace(place)) {
+      drawnNames.add(place.name);
     }
   }
 }

@@ -6,7 +6,7 @@ export const MIN_FINE_ZOOM = 7;
 
 /** Coasts can be 1-2 km off and rivers more, so beyond these zooms they would put the pin on the wrong shore. */
 export const MAX_TERRAIN_ZOOM = 11;
-export const MAX_RIVER_ZOOM = 9;
+export const MAX_RIVER_ZOOM = 10;
 
 const EQUATOR_LENGTH_M = 40075017;
 
