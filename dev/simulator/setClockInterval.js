@@ -1,0 +1,7 @@
+export const setClockInterval = (clock, callback, intervalMs) => {
+  const runAndRepeat = () => {
+    clock.setTimeout(runAndRepeat, intervalMs);
+    callback();
+  };
+  clock.setTimeout(runAndRepeat, intervalMs);
+};
