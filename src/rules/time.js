@@ -4,3 +4,5 @@ export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
 export const toIsoString = time => new Date(time).toISOString();
+
+export const HISTORY_DAY_COUNT = 7;

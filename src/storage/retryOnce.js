@@ -1,0 +1,7 @@
+export async function retryOnce(operation) {
+  try {
+    return await operation();
+  } catch {
+    return operation();
+  }
+}
