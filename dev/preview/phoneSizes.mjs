@@ -1,0 +1,1 @@
+export const PHONE_SIZES = {regular: {width: 390, height: 844}, small: {width: 320, height: 568}};
