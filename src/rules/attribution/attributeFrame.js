@@ -3,7 +3,7 @@ import {linkImmediately} from './immediateLinks';
 import {undoDisprovedLinks} from './links';
 import {restoreReplacedPair, selectByOpenCase} from './openCaseSelection';
 import {linkRotatedAddresses} from './rotationLinks';
-import {holdsLead, resetExhaustedCandidates, selectBySignal} from './signalSelection';
+import {holdsLead, pruneCandidates, selectBySignal} from './signalSelection';
 import {acceptsFrame, releaseExpiredPairs, resetSelection} from './source';
 import {setDevices} from './state';
 import {removeSilentSenders, trackFrame} from './tracking';
@@ -21,7 +21,7 @@ function runMaintenance(state, time) {
   removeSilentSenders(tracker, time, getSelectedPairs(sources.filter(source => source.device.connected)));
   sources.forEach(source => {
     releaseExpiredPairs(source, time);
-    resetExhaustedCandidates(sources, source, time);
+    pruneCandidates(sources, source, time);
   });
   linkRotatedAddresses(tracker, getSelectedPairs(sources), time);
 }

@@ -21,8 +21,9 @@ const isOppositeBud = (previous, sender) =>
 
 /** While a bud is in the case, both buds advertise, each from its own address. */
 const isSecondBud = (pair, sender) =>
-  hasChargingBud(sender.lastFrame) &&
-  pair.senders.some(previous => hasChargingBud(previous.lastFrame) && isOppositeBud(previous, sender)) &&
+  hasChargingBud(pair.latestSender.lastFrame) &&
+  pair !== sender.pair &&
+  pair.senders.some(previous => isOppositeBud(previous, sender)) &&
   pair.senders.every(
     previous => previous.lastFrame.senderSide !== sender.lastFrame.senderSide || previous.lastTime <= sender.firstTime,
   );
@@ -36,39 +37,39 @@ const isReopenedCase = (pair, sender) =>
   pair.latestSender.lastFrame.lidOpen !== null &&
   getSilenceMs(pair, sender.lastTime) >= CASE_SILENCE_MS;
 
-function findLowestCostPair(pairs, sender) {
+function findLowestCostPair(tracker, sender, canLink) {
+  const pairs = getPairs(tracker).filter(pair => canLink(pair, sender));
   const costs = pairs.map(pair => getLinkCost(pair, sender));
   return pairs[costs.indexOf(Math.min(...costs))];
 }
 
-function isLinkable(sender) {
-  const frame = sender.lastFrame;
-  return (
-    sender.lastTime - sender.firstTime < LINK_DELAY_MS &&
-    sender.pair.senders[0] === sender &&
-    (frame.lidOpen || hasChargingBud(frame) || isOnlySenderWorn(frame))
-  );
+function linkSecondBud(tracker, sender) {
+  const pair = hasChargingBud(sender.lastFrame) && findLowestCostPair(tracker, sender, isSecondBud);
+  if (pair) {
+    linkPairs(tracker, pair, sender.pair, {isSecondBud: true});
+  }
 }
 
-/** Runs for each frame of a new sender, since the pairs that it could continue drop out as they are heard again. */
+function linkSuccessor(tracker, sender) {
+  const canBeSuccessor = sender.lastFrame.lidOpen || isOnlySenderWorn(sender.lastFrame);
+  const pair = canBeSuccessor && findLowestCostPair(tracker, sender, canContinuePair);
+  if (pair && (isSenderChange(pair, sender) || isReopenedCase(pair, sender))) {
+    linkPairs(tracker, pair, sender.pair);
+  }
+}
+
+const isNewAndUnlinked = sender =>
+  sender.lastTime - sender.firstTime < LINK_DELAY_MS && sender.pair.senders[0] === sender;
+
+/**
+ * Runs for each frame of a new sender, since the pairs that it could continue drop out as they are heard again.
+ * A pair for which isSelected(pair) is true is never moved into another.
+ */
 export function linkImmediately(tracker, sender, isSelected) {
-  if (!isLinkable(sender) || isSelected(sender.pair)) {
-    return;
-  }
-  const otherPairs = getPairs(tracker).filter(pair => pair !== sender.pair);
-  const siblingPair = findLowestCostPair(
-    otherPairs.filter(pair => isSecondBud(pair, sender)),
-    sender,
-  );
-  if (siblingPair) {
-    linkPairs(tracker, siblingPair, sender.pair, sender.lastTime);
-    return;
-  }
-  const previousPair = findLowestCostPair(
-    otherPairs.filter(pair => canContinuePair(pair, sender)),
-    sender,
-  );
-  if (previousPair && (isSenderChange(previousPair, sender) || isReopenedCase(previousPair, sender))) {
-    linkPairs(tracker, previousPair, sender.pair);
+  if (isNewAndUnlinked(sender) && !isSelected(sender.pair)) {
+    linkSecondBud(tracker, sender);
+    if (isNewAndUnlinked(sender)) {
+      linkSuccessor(tracker, sender);
+    }
   }
 }

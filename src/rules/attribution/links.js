@@ -6,7 +6,7 @@ import {addToPair, removeFromPair} from './tracking';
 /** Worn earbuds can be silent for this long without having changed their address. */
 export const LINK_DELAY_MS = 20 * SECOND_MS;
 // Two buds that both advertise report a change at slightly different times.
-const MAX_DISAGREEMENT_MS = 10 * SECOND_MS;
+const SECOND_BUD_CONFLICT_COUNT = 5;
 
 function moveSender(tracker, sender, pair, link) {
   removeFromPair(tracker, sender);
@@ -14,22 +14,29 @@ function moveSender(tracker, sender, pair, link) {
   sender.link = link;
 }
 
-/** agreementTime is when both pairs last reported the same state, if they did. */
-export function linkPairs(tracker, oldPair, newPair, agreementTime = -Infinity) {
-  newPair.senders.forEach(sender => moveSender(tracker, sender, oldPair, {originalPair: newPair, agreementTime}));
+/** isSecondBud means that both pairs are expected to go on advertising; otherwise newPair succeeds oldPair. */
+export function linkPairs(tracker, oldPair, newPair, {isSecondBud = false} = {}) {
+  const allowedConflictCount = isSecondBud ? SECOND_BUD_CONFLICT_COUNT : 0;
+  newPair.senders.forEach(sender =>
+    moveSender(tracker, sender, oldPair, {originalPair: newPair, allowedConflictCount, comparedFrameCount: 0}),
+  );
 }
 
-function isLinkDisproved(olderSender, linkedSender) {
-  const olderFrame = olderSender.lastFrame;
-  const linkedFrame = linkedSender.lastFrame;
+/** Returns whether the link survives the comparison of the two senders' latest frames. */
+function verifyLink(olderSender, linkedSender) {
+  const {link, lastFrame, frameCount} = linkedSender;
   // A bud has one address at a time.
-  if (olderFrame.senderSide === linkedFrame.senderSide) {
-    return true;
+  if (olderSender.lastFrame.senderSide === lastFrame.senderSide) {
+    return false;
   }
-  if (olderFrame.wornCount === linkedFrame.wornCount && haveEqualLevels(olderFrame, linkedFrame)) {
-    linkedSender.link.agreementTime = olderSender.lastTime;
+  if (olderSender.lastFrame.wornCount === lastFrame.wornCount && haveEqualLevels(olderSender.lastFrame, lastFrame)) {
+    link.allowedConflictCount = SECOND_BUD_CONFLICT_COUNT;
+  } else if (frameCount > link.comparedFrameCount) {
+    // Each frame counts once: a bud that has stopped advertising is out of date, not in conflict.
+    link.allowedConflictCount -= 1;
   }
-  return olderSender.lastTime - linkedSender.link.agreementTime > MAX_DISAGREEMENT_MS;
+  link.comparedFrameCount = frameCount;
+  return link.allowedConflictCount >= 0;
 }
 
 /** Checks the latest frame of sender against the senders that were linked to its pair after it. */
@@ -37,7 +44,7 @@ export function undoDisprovedLinks(tracker, sender) {
   const {senders} = sender.pair;
   for (let index = senders.indexOf(sender) + 1; index < senders.length; index += 1) {
     const linkedSender = senders[index];
-    if (linkedSender.link !== null && isLinkDisproved(sender, linkedSender)) {
+    if (linkedSender.link !== null && !verifyLink(sender, linkedSender)) {
       moveSender(tracker, linkedSender, linkedSender.link.originalPair, null);
     }
   }

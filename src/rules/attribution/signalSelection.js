@@ -9,6 +9,8 @@ const MIN_RSSI_BY_PROTOCOL = {apple: -75, fastPair: NEAR_RSSI};
 const MIN_UNIDENTIFIED_RSSI = -65;
 const MIN_FRAME_COUNT = 2;
 const MIN_LEAD_DB = 10;
+// Bounds the comparisons for each frame in a dense crowd.
+const MAX_CANDIDATE_COUNT = 20;
 
 const getMinRssi = device => (isUnidentified(device) ? MIN_UNIDENTIFIED_RSSI : MIN_RSSI_BY_PROTOCOL[device.protocol]);
 
@@ -58,10 +60,17 @@ export function selectBySignal(state, source, pair, time) {
   }
 }
 
-/** Starts over when no candidate is left that could be selected. */
-export function resetExhaustedCandidates(sources, source, time) {
+/** After the window, keeps the strongest candidates, or starts over if none of them could be selected. */
+export function pruneCandidates(sources, source, time) {
+  if (source.candidateWindowStart === null || isWindowOpen(source, time)) {
+    return;
+  }
+  source.candidatePairs = source.candidatePairs
+    .filter(isTracked)
+    .sort((first, second) => second.meanRssi - first.meanRssi)
+    .slice(0, MAX_CANDIDATE_COUNT);
   const isSelectable = pair => pair.meanRssi >= getMinRssi(source.device) && isEligible(sources, source, pair, time);
-  if (source.pair === null && !isWindowOpen(source, time) && !source.candidatePairs.some(isSelectable)) {
+  if (source.pair === null && !source.candidatePairs.some(isSelectable)) {
     resetSelection(source);
   }
 }

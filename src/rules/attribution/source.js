@@ -1,4 +1,5 @@
 // A source is what attribution knows about one saved device: which pair it follows, and on what evidence.
+import {canContinuePair} from './continuity';
 import {PAIR_TIMEOUT_MS, isTracked} from './tracking';
 
 export const createSource = () => ({
@@ -56,9 +57,13 @@ export function acceptsFrame(sources, source, frame, time) {
   );
 }
 
+// The second condition covers a rejected pair's next address, until the two are linked.
+const isRejected = (source, pair) =>
+  source.rejectedPairs.some(rejectedPair => rejectedPair === pair || canContinuePair(rejectedPair, pair.senders[0]));
+
 /** A connected device can take a pair from a disconnected one, but not the reverse. */
 export const canTakePair = (sources, source, pair) =>
-  !source.rejectedPairs.includes(pair) &&
+  !isRejected(source, pair) &&
   sources.every(
     other => other === source || other.pair !== pair || (source.device.connected && !other.device.connected),
   );

@@ -42,7 +42,10 @@ export function recordDisconnect(state, deviceId, time) {
 
 /** Drops the device's pair. Only confirmSource can select that pair again while it is tracked. */
 export function forgetSource(state, deviceId) {
-  const source = getSource(state, deviceId);
+  const source = state.sourcesByDeviceId.get(deviceId);
+  if (source === undefined) {
+    return;
+  }
   if (source.pair !== null) {
     source.rejectedPairs.push(source.pair);
   }

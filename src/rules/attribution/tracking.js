@@ -85,8 +85,6 @@ export function removeSilentSenders(tracker, time, retainedPairs) {
     if (hasTimedOut && !(sender === sender.pair.latestSender && retainedPairs.includes(sender.pair))) {
       removeFromPair(tracker, sender);
       tracker.sendersByMac.delete(sender.mac);
-      // A pair can outlive its senders in a device's source; their links must not keep older pairs in memory.
-      sender.link = null;
     }
   });
 }
