@@ -8,7 +8,7 @@ export function createForegroundService({notifeeClient, permissions, appState}) 
   const enqueue = createTaskQueue();
   let handleRunnerStart = null;
   let finishRunner = null;
-  // `{title, body, usesLocation, hasLocationType}` while the service runs.
+  // `{title, body, hasLocationType}` while the service runs.
   let shownContent = null;
 
   // The runner is a headless task. While its promise is pending, JavaScript timers run without an Activity.
@@ -50,22 +50,10 @@ export function createForegroundService({notifeeClient, permissions, appState}) 
     if (!grants.bluetooth) {
       throw new Error('A connectedDevice foreground service requires the bluetooth permission.');
     }
-    const content = {title, body, usesLocation, hasLocationType: Boolean(usesLocation) && canHaveLocationType(grants)};
+    const content = {title, body, hasLocationType: Boolean(usesLocation) && canHaveLocationType(grants)};
     await (shownContent ? notifeeClient.displayServiceNotification(content) : start(content));
     shownContent = content;
   };
-
-  const addMissingLocationType = async () => {
-    if (shownContent?.usesLocation && !shownContent.hasLocationType) {
-      await show(shownContent);
-    }
-  };
-
-  appState.addVisibilityListener(isVisible => {
-    if (isVisible) {
-      enqueue(addMissingLocationType).catch(error => console.warn('Adding the location service type failed.', error));
-    }
-  });
 
   return {
     show: content => enqueue(() => show(content)),
