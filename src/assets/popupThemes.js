@@ -10,11 +10,13 @@ const WAVE_PATHS = ['M0 62C18 50 32 72 52 62S84 48 100 58V100H0Z', 'M0 82C20 92 
 const LEAF_PATHS = ['M0 100C4 56 26 30 62 0H0Z', 'M46 100C54 62 76 44 100 38C100 70 82 94 46 100Z'];
 const HILL_PATHS = ['M0 74C20 54 40 58 58 70S88 70 100 60V100H0Z', 'M0 92C26 96 44 76 68 80S92 88 100 86V100H0Z'];
 
+const SHADED_PANEL = {color: '#000000', opacity: 0.16};
+
 const createLevelColors = (ring, low) => ({high: ring, medium: ring, low});
 
 /**
  * `gradient` runs from the top left to the bottom right. `level` is keyed by getLevelRange(). `onLevel` is the color
- * of a badge's icon and outline.
+ * of a badge's icon and outline, and `panel` tints a group inside a widget.
  */
 export const POPUP_THEMES = {
   classic: {
@@ -24,6 +26,7 @@ export const POPUP_THEMES = {
     secondaryText: LIGHT_PALETTE.secondaryText,
     level: LIGHT_PALETTE.level,
     onLevel: '#FFFFFF',
+    panel: {color: LIGHT_PALETTE.text, opacity: 0.045},
     stale: LIGHT_PALETTE.stale,
   },
   aurora: {
@@ -34,6 +37,7 @@ export const POPUP_THEMES = {
     secondaryText: '#E9FAF5',
     level: createLevelColors('#8CF5CF', '#FFB8C2'),
     onLevel: '#2B3F7F',
+    panel: SHADED_PANEL,
     stale: '#A9B4C6',
   },
   midnight: {
@@ -44,6 +48,7 @@ export const POPUP_THEMES = {
     secondaryText: '#BCC3E2',
     level: createLevelColors('#A9B8FF', DARK_PALETTE.level.low),
     onLevel: '#11152A',
+    panel: {color: '#FFFFFF', opacity: 0.07},
     stale: '#747A94',
   },
   ocean: {
@@ -54,6 +59,7 @@ export const POPUP_THEMES = {
     secondaryText: '#E3F4FF',
     level: createLevelColors('#8FE3FF', '#FFB8C2'),
     onLevel: '#073E73',
+    panel: SHADED_PANEL,
     stale: '#9DB2C6',
   },
   mint: {
@@ -64,6 +70,7 @@ export const POPUP_THEMES = {
     secondaryText: '#315E4D',
     level: createLevelColors('#0E7D55', '#C2183D'),
     onLevel: '#E9FBF2',
+    panel: {color: '#FFFFFF', opacity: 0.55},
     stale: '#7F998E',
   },
   sunset: {
@@ -75,6 +82,7 @@ export const POPUP_THEMES = {
     // No red is distinguishable on this gradient, so a low level is white.
     level: createLevelColors('#FFD98A', '#FFFFFF'),
     onLevel: '#8E1D50',
+    panel: SHADED_PANEL,
     stale: '#D3A9AE',
   },
 };
@@ -96,6 +104,7 @@ const createPaletteTheme = ({surface, text, secondaryText, level, stale}) => ({
   secondaryText,
   level,
   onLevel: surface,
+  panel: {color: text, opacity: 0.06},
   stale,
 });
 

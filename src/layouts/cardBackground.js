@@ -11,14 +11,13 @@ function createMotif({paths, color, opacity}, width, height) {
 export const createBackgroundShape = (theme, {width: cardWidth, height: cardHeight, radius}) =>
   createDrawingShape({x: 0, y: 0, width: cardWidth, height: cardHeight}, (width, height) => {
     const {gradient, gradientOpacity = 1, motif, text} = theme;
-    const id = `${gradient.join('').replace(/#/g, '')}-${width}-${height}-${radius}`;
     const rectangle = `width="${width}" height="${height}" rx="${radius}"`;
     const stops = gradient.map((color, index) => `<stop offset="${index}" stop-color="${color}"/>`);
     return [
-      `<defs><linearGradient id="fill-${id}" x1="0" y1="0" x2="1" y2="1">${stops.join('')}</linearGradient>`,
-      `<clipPath id="clip-${id}"><rect ${rectangle}/></clipPath></defs>`,
-      `<rect ${rectangle} fill="url(#fill-${id})" fill-opacity="${gradientOpacity}"/>`,
-      motif ? `<g clip-path="url(#clip-${id})">${createMotif(motif, width, height).join('')}</g>` : '',
+      `<defs><linearGradient id="cardFill" x1="0" y1="0" x2="1" y2="1">${stops.join('')}</linearGradient>`,
+      `<clipPath id="cardClip"><rect ${rectangle}/></clipPath></defs>`,
+      `<rect ${rectangle} fill="url(#cardFill)" fill-opacity="${gradientOpacity}"/>`,
+      motif ? `<g clip-path="url(#cardClip)">${createMotif(motif, width, height).join('')}</g>` : '',
       `<rect x="0.5" y="0.5" width="${width - 1}" height="${height - 1}" rx="${radius - 0.5}" fill="none"`,
       ` stroke="${text}" stroke-opacity="${OUTLINE_OPACITY}"/>`,
     ].join('');

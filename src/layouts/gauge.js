@@ -2,9 +2,9 @@ import {ARTWORK, getArtworkKey} from '../assets/artwork';
 import {ICON_PATHS} from '../assets/icons';
 import {getLevelRange} from '../rules/levelRange';
 import {createSvgMarkup, createSvgShape} from './shapes';
+import {estimateTextWidth} from './typography';
 
 export const TRACK_OPACITY = 0.16;
-export const PANEL_OPACITY = 0.07;
 
 function getStatusText({level, lastKnownLevel, isCharging, isStale}) {
   if (level === null) {
@@ -33,13 +33,23 @@ function createGauge(component, formFactor, theme) {
     artwork: ARTWORK[getArtworkKey(key, formFactor)],
     badgeIcons: [isCurrent && isCharging && 'lightning-bolt', range === 'low' && 'exclamation-thick'].filter(Boolean),
     label,
-    captions: [statusText && `${label} · ${statusText}`, label],
+    // Without room for both, the last known level says more than the label, which the artwork repeats.
+    captions: statusText
+      ? [`${label} · ${statusText}`, level === null ? statusText : label, label]
+      : [label, label, label],
   };
 }
 
 /** Returns what a ring or a bar shows for each component of a DeviceSummary. `captions` are ordered longest first. */
 export const createGauges = (device, theme) =>
   device.components.map(component => createGauge(component, device.formFactor, theme));
+
+/** Returns one caption for each gauge, all equally detailed, or [] if not even the labels fit in `getWidth(gauge)`. */
+export function findFittingCaptions(gauges, fontSize, getWidth) {
+  const captionLists = gauges[0].captions.map((caption, index) => gauges.map(({captions}) => captions[index]));
+  const isFitting = (caption, index) => estimateTextWidth(caption, fontSize) <= getWidth(gauges[index]);
+  return captionLists.find(captions => captions.every(isFitting)) ?? [];
+}
 
 export function createBadgeShape(box, iconName, color, theme) {
   const disc = `<circle cx="18" cy="18" r="16.5" fill="${color}" stroke="${theme.onLevel}" stroke-width="3"/>`;

@@ -1,4 +1,3 @@
-import React from 'react';
 import {PHOTO_THEME, POPUP_PHOTO_SIZE, POPUP_THEMES} from '../assets/popupThemes';
 import {createBackgroundShape} from './cardBackground';
 import {createFullPopupShapes, createMiniPopupShapes} from './popupShapes';
@@ -16,8 +15,9 @@ const POPUP_STYLES = {
 /** The library stretches the file to imageWidth x imageHeight, so these keep the aspect ratio of the crop. */
 function renderPhoto({Overlap, Image}, photoPath, {width, height, radius}) {
   const scale = Math.max(width / POPUP_PHOTO_SIZE.width, height / POPUP_PHOTO_SIZE.height);
+  const clipStyle = {width, height, borderRadius: radius, overflow: 'hidden', backgroundColor: PHOTO_THEME.onLevel};
   return (
-    <Overlap style={{width, height, borderRadius: radius, overflow: 'hidden', backgroundColor: PHOTO_THEME.onLevel}}>
+    <Overlap style={clipStyle}>
       <Image
         image={photoPath}
         imageWidth={POPUP_PHOTO_SIZE.width * scale}

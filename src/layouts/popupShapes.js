@@ -5,15 +5,17 @@ import {createPanelShape, createTextShapes} from './shapes';
 import {getConnectionText, getReadingTexts} from './statusText';
 import {findFittingText, getLineHeight} from './typography';
 
-const MINI_CELL_WIDTH = 80;
-const MINI_NAME_X = 22;
-const MINI_MIN_NAME_WIDTH = 88;
-const MINI_RIGHT_PADDING = 14;
+const MINI_CELL_WIDTH = 88;
+const MINI_NAME_X = 20;
+const MINI_MIN_NAME_WIDTH = 86;
+const MINI_RIGHT_PADDING = 12;
 
 function getSubtitles(device) {
-  const isCurrent = device.hasReading && !device.isStale;
-  if (!isCurrent) {
+  if (!device.hasReading) {
     return getReadingTexts(device);
+  }
+  if (device.isStale) {
+    return [getReadingTexts(device)[0], 'Stale'];
   }
   return [device.estimateText, device.isConnected ? getConnectionText(device) : `Updated ${device.readingTimeText}`];
 }
@@ -33,12 +35,12 @@ function createTitleShapes(device, theme, {nameFontSize, subtitleFontSize, ...li
 export function createFullPopupShapes({width, height}, device, theme) {
   const handleBox = {x: width / 2 - 18, y: 9, width: 36, height: 4};
   const titleLine = {x: 24, y: 22, width: width - 48, textAlign: 'center'};
-  const ringBox = {x: 14, y: 78, width: width - 28, height: height - 94};
+  const ringBox = {x: 18, y: 78, width: width - 36, height: height - 94};
   return [
     createPanelShape(handleBox, {radius: 2, color: theme.text, opacity: 0.3}),
     ...createTitleShapes(device, theme, {...titleLine, nameFontSize: 20, subtitleFontSize: 14}),
     ...createRingShapes(ringBox, createGauges(device, theme), theme, {
-      maxDiameter: device.components.length === 1 ? 124 : 86,
+      maxDiameter: device.components.length === 1 ? 116 : 86,
       minCaptionedDiameter: 0,
     }),
   ];

@@ -1,6 +1,6 @@
-import React from 'react';
+import {Children} from 'react';
 import {Image as NativeImage, Text as NativeText, StyleSheet, View} from 'react-native';
-import {SvgXml} from 'react-native-svg';
+import SvgMarkup from '../views/components/SvgMarkup';
 import {assertPrimitiveProps} from './primitiveRules';
 import {LINE_HEIGHT_EM} from './typography';
 
@@ -20,7 +20,7 @@ const Overlap = props => {
   assertPrimitiveProps('Overlap', props);
   return (
     <View {...getAccessibilityProps(props)} style={props.style}>
-      {React.Children.map(props.children, child => child && <View style={styles.layer}>{child}</View>)}
+      {Children.map(props.children, child => child && <View style={styles.layer}>{child}</View>)}
     </View>
   );
 };
@@ -42,11 +42,7 @@ const Text = props => {
 const Svg = props => {
   assertPrimitiveProps('Svg', props);
   const {svg, style} = props;
-  return (
-    <View style={style}>
-      <SvgXml xml={svg} width={style.width} height={style.height} />
-    </View>
-  );
+  return <SvgMarkup xml={svg} width={style.width} height={style.height} style={style} />;
 };
 
 /** Like the library, stretches the file to imageWidth x imageHeight and then scales that to cover the box. */

@@ -1,4 +1,3 @@
-import React from 'react';
 import {FONTS} from '../assets/fonts';
 import {ASCENT_EM} from './typography';
 
@@ -24,8 +23,9 @@ function renderLevel({Flex, Text}, shape, key) {
   const signFontSize = Math.round(fontSize * PERCENT_SIGN_RATIO);
   // Android aligns the baselines in a row and React Native the tops. This padding makes both give the same result.
   const signStyle = {...style, fontSize: signFontSize, paddingTop: (fontSize - signFontSize) * ASCENT_EM};
+  const rowStyle = {...getPlacement(shape), flexDirection: 'row', justifyContent: JUSTIFY_CONTENT[textAlign]};
   return (
-    <Flex key={key} style={{...getPlacement(shape), flexDirection: 'row', justifyContent: JUSTIFY_CONTENT[textAlign]}}>
+    <Flex key={key} style={rowStyle}>
       <Text text={String(level ?? '—')} maxLines={1} allowFontScaling={false} style={style} />
       {level !== null && <Text text="%" maxLines={1} allowFontScaling={false} style={signStyle} />}
     </Flex>

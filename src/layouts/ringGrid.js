@@ -1,20 +1,16 @@
-import {
-  clampFontSize,
-  clampValue,
-  estimateTextWidth,
-  findFittingText,
-  getLevelWidth,
-  getLineHeight,
-} from './typography';
+import {findFittingCaptions} from './gauge';
+import {clampFontSize, clampValue, estimateTextWidth, getLevelWidth, getLineHeight} from './typography';
 
 const MIN_DIAMETER = 14;
-const CELL_GAP_RATIO = 0.12;
-// Rings in one row with the level below read fastest, so another arrangement must give clearly larger rings.
-const PREFERRED_ARRANGEMENT_WEIGHT = 1.15;
+// A centered caption may extend this far into the padding around the box.
+const CAPTION_OVERHANG = 4;
+const CELL_GAP_RATIO = 0.16;
+// Arrangements compete on the ring's diameter plus the level's font size times this weight.
+const FONT_SIZE_WEIGHT = 2.5;
 
 function measureCell(diameter, {isInline, hasCaption, gauges}) {
-  const levelFontSize = clampFontSize(diameter * (isInline ? 0.38 : 0.32), 10, 48);
-  const captionFontSize = clampFontSize(diameter * 0.17, 10, 15);
+  const levelFontSize = clampFontSize(isInline ? 4 + diameter * 0.35 : 5 + diameter * 0.26, 10, 48);
+  const captionFontSize = clampFontSize(7 + diameter * 0.08, 10, 16);
   const textGap = clampValue(diameter * (isInline ? 0.13 : 0.08), 2, 18);
   const textHeight = getLineHeight(levelFontSize) + (hasCaption ? getLineHeight(captionFontSize) : 0);
   const labelWidths = hasCaption ? gauges.map(({label}) => estimateTextWidth(label, captionFontSize)) : [];
@@ -39,8 +35,8 @@ function fitArrangement(box, arrangement, maxDiameter) {
   while (!isInsideBox(cell) && cell.diameter > MIN_DIAMETER) {
     cell = measureCell(cell.diameter - 1, arrangement);
   }
-  const weight = rowCount === 1 && !arrangement.isInline && gauges.length > 1 ? PREFERRED_ARRANGEMENT_WEIGHT : 1;
-  return {...arrangement, rowCount, cell, score: isInsideBox(cell) ? cell.diameter * weight : 0};
+  const score = isInsideBox(cell) ? cell.diameter + cell.levelFontSize * FONT_SIZE_WEIGHT : 0;
+  return {...arrangement, rowCount, cell, score};
 }
 
 function findBestGrid(box, gauges, hasCaption, maxDiameter) {
@@ -62,15 +58,14 @@ function distributeCells(start, length, cellLength, cellCount, minGap) {
 function widenInlineCell(box, {gauges, columnCount, hasCaption, cell}) {
   const ringWidth = cell.width - cell.textWidth;
   const maxTextWidth = (box.width - cell.diameter * CELL_GAP_RATIO * (columnCount - 1)) / columnCount - ringWidth;
-  const captionWidths = gauges
-    .map(({captions}) => hasCaption && findFittingText(captions, cell.captionFontSize, maxTextWidth))
-    .map(caption => (caption ? estimateTextWidth(caption, cell.captionFontSize) : 0));
+  const captions = hasCaption ? findFittingCaptions(gauges, cell.captionFontSize, () => maxTextWidth) : [];
+  const captionWidths = captions.map(caption => estimateTextWidth(caption, cell.captionFontSize));
   const textWidth = Math.max(cell.textWidth, ...captionWidths);
   return {...cell, textWidth, width: ringWidth + textWidth};
 }
 
 /**
- * Chooses the arrangement that gives the largest rings in `box` and returns one positioned cell for each gauge.
+ * Chooses the arrangement that gives the largest rings and levels in `box` and returns one positioned cell for each gauge.
  * Captions are dropped if they would shrink the rings below `minCaptionedDiameter`.
  */
 export function arrangeRingCells(box, gauges, {maxDiameter, minCaptionedDiameter, canShowCaptions = true}) {
@@ -84,12 +79,15 @@ export function arrangeRingCells(box, gauges, {maxDiameter, minCaptionedDiameter
   const minGap = cell.diameter * CELL_GAP_RATIO;
   const columns = distributeCells(box.x, box.width, cell.width, columnCount, minGap);
   const rows = distributeCells(box.y, box.height, cell.height, rowCount, minGap);
-  const textWidth = isInline ? cell.textWidth : cell.width + Math.min(columns.gap - 2, 2 * columns.margin);
+  const textWidth = isInline
+    ? cell.textWidth
+    : cell.width + Math.min(columns.gap - 2, 2 * (columns.margin + CAPTION_OVERHANG));
+  const captions = hasCaption ? findFittingCaptions(gauges, cell.captionFontSize, () => textWidth) : [];
 
   return gauges.map((gauge, index) => {
     const rowIndex = Math.floor(index / columnCount);
     const emptyColumnCount = Math.max((rowIndex + 1) * columnCount - gauges.length, 0);
     const x = columns.getStart((index % columnCount) + emptyColumnCount / 2);
-    return {...cell, gauge, isInline, hasCaption, textWidth, x, y: rows.getStart(rowIndex)};
+    return {...cell, gauge, isInline, caption: captions[index], textWidth, x, y: rows.getStart(rowIndex)};
   });
 }

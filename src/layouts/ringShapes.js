@@ -1,14 +1,14 @@
 import {createRingSvg} from '../assets/ring';
-import {PANEL_OPACITY, TRACK_OPACITY, createBadgeShape} from './gauge';
+import {TRACK_OPACITY, createBadgeShape} from './gauge';
 import {arrangeRingCells} from './ringGrid';
-import {createLevelShape, createPanelShape, createSquare, createSvgShape, createTextShapes, insetBox} from './shapes';
-import {clampValue, findFittingText, getLineHeight} from './typography';
+import {createLevelShape, createSquare, createSvgShape, createTextShapes, insetBox} from './shapes';
+import {clampValue, getLineHeight} from './typography';
 
 function createRing(box, gauge, theme) {
   const diameter = box.width;
-  const badgeSize = clampValue(diameter * 0.32, Math.min(14, diameter * 0.55), 38);
-  const badgeY = box.y + diameter - badgeSize;
-  const badgeXs = [box.x + diameter - badgeSize, box.x];
+  const badgeSize = clampValue(diameter * 0.32, Math.min(14, diameter * 0.5), 38);
+  // The first badge is at the bottom right and the second at the top left, where a low level has no arc.
+  const badgeOffsets = [diameter - badgeSize, 0];
   const ring = createRingSvg({
     level: gauge.fillLevel,
     color: gauge.color,
@@ -16,15 +16,15 @@ function createRing(box, gauge, theme) {
     trackOpacity: TRACK_OPACITY,
   });
   return [
-    createPanelShape(insetBox(box, Math.round(diameter * 0.14)), {
-      radius: diameter,
-      color: theme.text,
-      opacity: PANEL_OPACITY,
-    }),
     createSvgShape(box, ring),
-    createSvgShape(insetBox(box, diameter * 0.23), gauge.artwork),
+    createSvgShape(insetBox(box, diameter * 0.21), gauge.artwork),
     ...gauge.badgeIcons.map((iconName, index) =>
-      createBadgeShape(createSquare(badgeXs[index], badgeY, badgeSize), iconName, gauge.color, theme),
+      createBadgeShape(
+        createSquare(box.x + badgeOffsets[index], box.y + badgeOffsets[index], badgeSize),
+        iconName,
+        gauge.color,
+        theme,
+      ),
     ),
   ];
 }
@@ -40,7 +40,7 @@ function createCellShapes(cell, theme) {
   return [
     ...createRing(ringBox, gauge, theme),
     createLevelShape(gauge.level, {...textBox, fontSize: levelFontSize, color: gauge.textColor}),
-    ...createTextShapes(cell.hasCaption && findFittingText(gauge.captions, captionFontSize, textWidth), {
+    ...createTextShapes(cell.caption, {
       ...textBox,
       y: textBox.y + getLineHeight(levelFontSize),
       fontSize: captionFontSize,

@@ -34,7 +34,7 @@ export const createPanelShape = (box, {radius, color, opacity}) =>
 export const createIconShape = (box, iconName, color) =>
   createSvgShape(box, createSvgMarkup(24, 24, `<path d="${ICON_PATHS[iconName]}" fill="${color}"/>`));
 
-/** `text` may be undefined, which gives no shape. */
+/** A falsy `text` gives no shape. */
 export const createTextShapes = (text, {fontFamily = FONTS.regular, textAlign = 'left', maxLines = 1, ...options}) =>
   text ? [{type: 'text', text, fontFamily, textAlign, maxLines, ...options}] : [];
 

@@ -1,7 +1,7 @@
 /** Returns texts that give the age of a DeviceSummary's reading, longest first. */
 export function getReadingTexts({hasReading, isStale, readingTimeText}) {
   if (!hasReading) {
-    return ['No reading yet', 'No reading'];
+    return ['No reading yet'];
   }
   return isStale ? [`Stale · ${readingTimeText}`, readingTimeText] : [readingTimeText];
 }

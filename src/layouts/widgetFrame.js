@@ -1,5 +1,4 @@
 import {FONTS} from '../assets/fonts';
-import {PANEL_OPACITY} from './gauge';
 import {createIconShape, createPanelShape, createSquare, createTextShapes} from './shapes';
 import {getConnectionText, getReadingTexts} from './statusText';
 import {clampFontSize, clampValue, estimateTextWidth, findFittingText, getLineHeight} from './typography';
@@ -16,7 +15,7 @@ function createEstimateRow(box, device, theme) {
   const connectionIcon = device.isConnected ? 'link-variant' : 'link-variant-off';
   const textBox = {x: box.x + padding + iconSize + TEXT_GAP, y: box.y + (box.height - getLineHeight(fontSize)) / 2};
   return [
-    createPanelShape(box, {radius: 14, color: theme.text, opacity: PANEL_OPACITY}),
+    createPanelShape(box, {radius: 14, ...theme.panel}),
     createIconShape(
       createSquare(box.x + padding, box.y + (box.height - iconSize) / 2, iconSize),
       device.estimateText ? 'clock-outline' : connectionIcon,
@@ -33,7 +32,7 @@ function createEstimateRow(box, device, theme) {
 }
 
 /** The reading time is beside the name, or below it where both do not fit in one line. */
-function createHeader(box, name, statusTexts, theme) {
+function createHeader(box, device, estimateText, theme) {
   const nameFontSize = clampFontSize(Math.min(box.width * 0.105, box.height * 0.105), 12, 19);
   const fontSize = clampFontSize(nameFontSize * 0.82, 10, 13);
   const nameHeight = getLineHeight(nameFontSize);
@@ -41,20 +40,22 @@ function createHeader(box, name, statusTexts, theme) {
   const nameOptions = {x: box.x, y: box.y, fontSize: nameFontSize, fontFamily: FONTS.bold, color: theme.text};
   const statusOptions = {fontSize, color: theme.secondaryText};
   const inlineWidth = box.width - Math.max(MIN_NAME_WIDTH, box.width * 0.36) - TEXT_GAP;
-  const inlineText = findFittingText(statusTexts, fontSize, inlineWidth);
+  const readingTexts = getReadingTexts(device);
+  const inlineTexts = [estimateText && `${estimateText} · ${readingTexts[0]}`, readingTexts[0]];
+  const inlineText = findFittingText(inlineTexts, fontSize, inlineWidth);
 
   if (inlineText) {
     const width = estimateTextWidth(inlineText, fontSize);
     const position = {x: box.x + box.width - width, y: box.y + (nameHeight - lineHeight) * 0.7};
     const shapes = [
-      ...createTextShapes(name, {...nameOptions, width: box.width - width - TEXT_GAP}),
+      ...createTextShapes(device.name, {...nameOptions, width: box.width - width - TEXT_GAP}),
       ...createTextShapes(inlineText, {...statusOptions, ...position, width, textAlign: 'right'}),
     ];
     return {shapes, height: nameHeight};
   }
-  const statusText = findFittingText(statusTexts, fontSize, box.width);
+  const statusText = findFittingText(readingTexts, fontSize, box.width);
   const shapes = [
-    ...createTextShapes(name, {...nameOptions, width: box.width}),
+    ...createTextShapes(device.name, {...nameOptions, width: box.width}),
     ...createTextShapes(statusText, {...statusOptions, x: box.x, y: box.y + nameHeight, width: box.width}),
   ];
   return {shapes, height: nameHeight + lineHeight};
@@ -63,10 +64,7 @@ function createHeader(box, name, statusTexts, theme) {
 /** Draws the name, the reading time and, if `hasEstimate`, the estimate. `bodyBox` is the space left for the gauges. */
 export function createWidgetFrame(box, device, theme, hasEstimate) {
   const hasEstimateRow = hasEstimate && box.width >= MIN_ESTIMATE_BOX.width && box.height >= MIN_ESTIMATE_BOX.height;
-  const readingTexts = getReadingTexts(device);
-  const headerEstimateText =
-    hasEstimate && !hasEstimateRow && device.estimateText ? `${device.estimateText} · ${readingTexts[0]}` : null;
-  const header = createHeader(box, device.name, [headerEstimateText, ...readingTexts], theme);
+  const header = createHeader(box, device, hasEstimate && !hasEstimateRow ? device.estimateText : null, theme);
   const gap = clampValue(box.height * 0.045, 3, 12);
   const rowHeight = hasEstimateRow ? Math.round(clampValue(box.height * 0.15, 26, 44)) : 0;
   const rowBox = {...box, y: box.y + box.height - rowHeight, height: rowHeight};

@@ -1,4 +1,3 @@
-import React from 'react';
 import {APPEARANCE_THEMES, POPUP_THEMES} from '../assets/popupThemes';
 import {createBarShapes} from './barShapes';
 import {createBackgroundShape} from './cardBackground';

@@ -1,6 +1,5 @@
 import {ARTWORK} from '../assets/artwork';
 import {FONTS} from '../assets/fonts';
-import {PANEL_OPACITY} from './gauge';
 import {createIconShape, createPanelShape, createSquare, createSvgShape, createTextShapes, insetBox} from './shapes';
 import {clampFontSize, estimateTextWidth, getLineHeight} from './typography';
 
@@ -15,7 +14,7 @@ export const WIDGET_MESSAGES = {
 
 function createPicture(box, iconName, theme) {
   return [
-    createPanelShape(box, {radius: box.width, color: theme.text, opacity: PANEL_OPACITY}),
+    createPanelShape(box, {radius: box.width, ...theme.panel}),
     iconName
       ? createIconShape(insetBox(box, box.width * 0.24), iconName, theme.secondaryText)
       : createSvgShape(insetBox(box, box.width * 0.17), ARTWORK.case),
