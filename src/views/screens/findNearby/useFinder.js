@@ -1,0 +1,52 @@
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback, useState} from 'react';
+import {useDispatch, useSelector} from 'react-redux';
+import {selectCanUseBluetooth, selectFailures, selectGrants} from '../../../redux/selectors/phone';
+import {selectFinder} from '../../../redux/selectors/search';
+import {startFinder, stopFinder} from '../../../redux/slices/finder';
+
+function selectPhase(state, isStopped) {
+  if (!selectCanUseBluetooth(state)) {
+    return selectGrants(state).bluetooth ? 'bluetoothOff' : 'denied';
+  }
+  if (isStopped) {
+    return 'stopped';
+  }
+  const {status, band} = selectFinder(state);
+  if (status === 'ended') {
+    return 'ended';
+  }
+  return 'scan' in selectFailures(state) ? 'scanFailed' : band;
+}
+
+/** Runs the finder while the screen is focused and Bluetooth is usable. `phase` is a key of PHASE_CONTENT. */
+export function useFinder(deviceId) {
+  const dispatch = useDispatch();
+  const canUseBluetooth = useSelector(selectCanUseBluetooth);
+  const {status, remainingSeconds, trend, isUncertain} = useSelector(selectFinder);
+  const [isStopped, setIsStopped] = useState(false);
+  const phase = useSelector(state => selectPhase(state, isStopped));
+
+  const startSearch = useCallback(() => {
+    setIsStopped(false);
+    dispatch(startFinder(deviceId));
+  }, [dispatch, deviceId]);
+
+  const stopSearch = () => {
+    setIsStopped(true);
+    dispatch(stopFinder());
+  };
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!canUseBluetooth) {
+        return undefined;
+      }
+      startSearch();
+      return () => dispatch(stopFinder());
+    }, [canUseBluetooth, dispatch, startSearch]),
+  );
+
+  const isRunning = canUseBluetooth && !isStopped && status !== 'ended';
+  return {phase, isRunning, remainingSeconds, trend, isUncertain, startSearch, stopSearch};
+}
