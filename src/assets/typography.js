@@ -12,11 +12,13 @@ export const TEXT_STYLES = {
   headline: createTextStyle(FONTS.extraBold, 28, 34, -0.4),
   value: createTextStyle(FONTS.extraBold, 24, 30, -0.3),
   title: createTextStyle(FONTS.extraBold, 20, 25, -0.2),
+  cardTitle: createTextStyle(FONTS.bold, 18, 24, -0.1),
   heading: createTextStyle(FONTS.bold, 16, 22),
   bodyLarge: createTextStyle(FONTS.regular, 17, 25),
   body: createTextStyle(FONTS.regular, 15, 21),
   bodySmall: createTextStyle(FONTS.regular, 14, 19),
   label: createTextStyle(FONTS.bold, 14, 19),
+  footnote: createTextStyle(FONTS.regular, 13, 18),
   caption: createTextStyle(FONTS.regular, 12, 16),
   captionBold: createTextStyle(FONTS.bold, 12, 16),
 };

@@ -8,9 +8,20 @@ import {getToneColors} from './toneColors';
 
 /**
  * The card for an empty, waiting, denied or failed state. `illustration` replaces `icon`, and `children` go below the
- * action.
+ * actions.
  */
-const EmptyState = ({icon, illustration, tone = 'primary', title, message, actionLabel, onAction, children}) => {
+const EmptyState = ({
+  icon,
+  illustration,
+  tone = 'primary',
+  title,
+  message,
+  actionLabel,
+  onAction,
+  secondaryLabel,
+  onSecondaryAction,
+  children,
+}) => {
   const {backgroundColor, iconColor} = getToneColors(usePalette(), tone);
   return (
     <Card contentStyle={styles.content}>
@@ -31,6 +42,7 @@ const EmptyState = ({icon, illustration, tone = 'primary', title, message, actio
       {(onAction || children) && (
         <View style={styles.actions}>
           {onAction && <Button label={actionLabel} onPress={onAction} />}
+          {onSecondaryAction && <Button variant="text" label={secondaryLabel} onPress={onSecondaryAction} />}
           {children}
         </View>
       )}

@@ -1,9 +1,12 @@
 import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
-import {useContext} from 'react';
+import {useContext, useEffect, useRef} from 'react';
 import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useSelector} from 'react-redux';
 import {CARD_GAP, MAX_CONTENT_WIDTH, SCREEN_MARGIN} from '../../assets/dimensions';
+import {selectStorageStatus} from '../../redux/selectors/storage';
 import {usePalette} from '../hooks/usePalette';
+import FaultBanners from './FaultBanners';
 import Gradient from './Gradient';
 import Header from './Header';
 
@@ -20,6 +23,15 @@ const Screen = ({title, subtitle, onBack, headerTrailing, hero, overlap = 36, fo
   const bottomPadding = SCREEN_MARGIN + (hasTabBar ? 0 : insets.bottom);
   const contentPadding = (footer ? SCREEN_MARGIN : bottomPadding) + (floatingAction ? FLOATING_ACTION_CLEARANCE : 0);
   const sideInsets = {paddingLeft: insets.left, paddingRight: insets.right};
+  const scrollViewRef = useRef(null);
+  const hasWriteFailure = useSelector(state => selectStorageStatus(state).hasWriteFailure);
+
+  useEffect(() => {
+    if (hasWriteFailure) {
+      // Brings the banner into view.
+      scrollViewRef.current.scrollTo({y: 0, animated: false});
+    }
+  }, [hasWriteFailure]);
 
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.screen, {backgroundColor: palette.headerGradient[1]}]}>
@@ -29,11 +41,14 @@ const Screen = ({title, subtitle, onBack, headerTrailing, hero, overlap = 36, fo
       <View style={sideInsets}>
         <Header title={title} subtitle={subtitle} onBack={onBack} trailing={headerTrailing} />
       </View>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrollContent}>
+      <ScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrollContent}>
         {hero}
         <View style={[styles.body, sideInsets]}>
           <View style={[styles.page, {top: overlap, backgroundColor: palette.background}]} />
-          <View style={[styles.column, {paddingBottom: contentPadding}]}>{children}</View>
+          <View style={[styles.column, {paddingBottom: contentPadding}]}>
+            <FaultBanners />
+            {children}
+          </View>
         </View>
       </ScrollView>
       {footer && (

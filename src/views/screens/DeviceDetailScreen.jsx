@@ -1,0 +1,44 @@
+import {useSelector} from 'react-redux';
+import {selectIsReadingOverdue} from '../../redux/selectors/battery';
+import {selectDevice} from '../../redux/selectors/devices';
+import {FORM_FACTOR_LABELS, getModelName} from '../../text/labels';
+import Banner from '../components/Banner';
+import Screen from '../components/Screen';
+import {useBluetoothNotice} from '../hooks/useBluetoothNotice';
+import ActionGrid from './deviceDetail/ActionGrid';
+import DeviceHero from './deviceDetail/DeviceHero';
+import EstimateCard from './deviceDetail/EstimateCard';
+import LevelsCard from './deviceDetail/LevelsCard';
+
+const DeviceDetailScreen = ({navigation, route}) => {
+  const {deviceId} = route.params;
+  const device = useSelector(state => selectDevice(state, deviceId));
+  const isReadingOverdue = useSelector(state => selectIsReadingOverdue(state, deviceId));
+  const bluetoothNotice = useBluetoothNotice();
+  const modelName = getModelName(device) ?? FORM_FACTOR_LABELS[device.formFactor];
+
+  return (
+    <Screen
+      title={device.displayName}
+      subtitle={`${modelName} · ${device.connected ? 'Connected' : 'Disconnected'}`}
+      onBack={navigation.goBack}
+      hero={<DeviceHero formFactor={device.formFactor} hasCase={device.capabilities.caseFull} />}
+    >
+      {bluetoothNotice && <Banner {...bluetoothNotice} />}
+      <LevelsCard deviceId={deviceId} />
+      {isReadingOverdue && !bluetoothNotice && (
+        <Banner
+          icon="wrench-outline"
+          title="No reading since it connected"
+          message="Earmark can check why, step by step."
+          actionLabel="Troubleshoot"
+          onAction={() => navigation.navigate('Troubleshoot', {deviceId})}
+        />
+      )}
+      <EstimateCard deviceId={deviceId} />
+      <ActionGrid device={device} />
+    </Screen>
+  );
+};
+
+export default DeviceDetailScreen;

@@ -1,0 +1,59 @@
+import {StyleSheet} from 'react-native';
+import {shallowEqual, useSelector} from 'react-redux';
+import {selectConnectedDevices, selectDeviceIds} from '../../redux/selectors/devices';
+import {selectGrants} from '../../redux/selectors/phone';
+import Button from '../components/Button';
+import DeviceArtwork from '../components/DeviceArtwork';
+import EmptyState from '../components/EmptyState';
+import Screen from '../components/Screen';
+import {usePalette} from '../hooks/usePalette';
+import DeviceCard from './devices/DeviceCard';
+import StatusBanners from './devices/StatusBanners';
+import StorageBanners from './devices/StorageBanners';
+
+const DevicesScreen = ({navigation}) => {
+  const palette = usePalette();
+  const deviceIds = useSelector(selectDeviceIds, shallowEqual);
+  const connectedCount = useSelector(state => selectConnectedDevices(state).length);
+  const canAddDevice = useSelector(state => selectGrants(state).bluetooth);
+  const openAddDevice = () => navigation.navigate('AddDevice');
+
+  const addButton = (
+    <Button
+      icon="plus"
+      label="Add"
+      disabled={!canAddDevice}
+      onPress={openAddDevice}
+      style={[styles.addButton, canAddDevice && {boxShadow: `0 4px 12px ${palette.floatingShadow}`}]}
+    />
+  );
+
+  return (
+    <Screen
+      title="Devices"
+      subtitle={deviceIds.length > 0 ? `${connectedCount} of ${deviceIds.length} connected` : null}
+      floatingAction={addButton}
+    >
+      <StatusBanners />
+      <StorageBanners />
+      {deviceIds.map(deviceId => (
+        <DeviceCard key={deviceId} deviceId={deviceId} />
+      ))}
+      {deviceIds.length === 0 && (
+        <EmptyState
+          illustration={<DeviceArtwork size={84} />}
+          title="No earbuds yet"
+          message="Add your earbuds or headphones to see their battery here."
+        >
+          <Button label="Add device" disabled={!canAddDevice} onPress={openAddDevice} />
+        </EmptyState>
+      )}
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  addButton: {minHeight: 56, borderRadius: 18},
+});
+
+export default DevicesScreen;
