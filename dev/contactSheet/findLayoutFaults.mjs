@@ -40,10 +40,12 @@ export function findLayoutFaults() {
     const texts = [...card.querySelectorAll('[dir]')].map(measureText);
     const pictures = [...card.querySelectorAll('svg')].map((svg, index) => ({
       name: `picture ${index}`,
+      // The card's background and its panels are drawn at their own size; rings, icons and artwork are scaled.
+      isBackdrop: svg.viewBox.baseVal.width === Math.round(svg.getBoundingClientRect().width),
       ...svg.getBoundingClientRect().toJSON(),
     }));
     const findOverlaps = (text, index) =>
-      [...texts.slice(index + 1), ...pictures.filter(picture => !isInside(text, picture))]
+      [...texts.slice(index + 1), ...pictures.filter(picture => !(picture.isBackdrop && isInside(text, picture)))]
         .filter(other => isOverlapping(text, other))
         .map(other => `${text.name} overlaps ${other.name}`);
     return [

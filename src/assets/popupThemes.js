@@ -89,6 +89,7 @@ export const POPUP_THEMES = {
 
 /** The gradient is a scrim over the photo, opaque enough for a text contrast of 4.5:1 over white. */
 export const PHOTO_THEME = {
+  label: 'My photo',
   gradient: ['#000000', '#000000'],
   gradientOpacity: 0.56,
   text: '#FFFFFF',

@@ -7,7 +7,7 @@ const SCREEN_MARGIN = 16;
 const MAX_CARD_WIDTH = 400;
 
 // The height does not depend on the reading, so a popup that updates in place never changes its size.
-const POPUP_STYLES = {
+export const POPUP_STYLES = {
   full: {height: 232, radius: 28, createShapes: createFullPopupShapes},
   mini: {height: 68, radius: 34, createShapes: createMiniPopupShapes},
 };
