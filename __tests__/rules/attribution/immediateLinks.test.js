@@ -84,6 +84,13 @@ describe('a change of sender', () => {
     expect(scene.sendFrames(10, LEFT_REMOVED).right).toBeNull();
   });
 
+  test('a bud that handed the sending back is linked again at the next removal', () => {
+    const scene = createConfirmedScene();
+    scene.sendFrames(5, LEFT_REMOVED);
+    scene.sendFrames(12, OWN_PAIR);
+    expect(scene.sendFrames(1, LEFT_REMOVED).right).not.toBeNull();
+  });
+
   test('the link holds when the old address returns with the same worn count', () => {
     const scene = createConfirmedScene();
     expect(scene.sendFrames(10, LEFT_REMOVED, {...OWN_PAIR, leftPosition: 'hand'}).right).not.toBeNull();

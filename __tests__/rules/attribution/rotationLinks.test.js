@@ -62,10 +62,18 @@ test('the connected device regains an address that was linked to a pair that has
   expect(scene.sendFrames(66, {...ROTATED_PAIR, rssi: -75}).rotated).not.toBeNull();
 });
 
-test('the link is undone when the old address returns', () => {
+test.each(['left', 'right'])('a link to a %s bud is undone when the old address returns', senderSide => {
   const scene = createConfirmedScene();
+  const rotatedPair = {...ROTATED_PAIR, senderSide};
+  expect(scene.sendFrames(LINK_SECONDS, rotatedPair).rotated).not.toBeNull();
+  expect(scene.sendFrames(1, OWN_PAIR, rotatedPair)).toMatchObject({own: {isTrusted: true}, rotated: null});
+});
+
+test('a pair that was selected by signal is followed across a rotation after a disconnect', () => {
+  const scene = createScene();
+  scene.sendFrames(20, OWN_PAIR);
+  scene.setConnected('apple', false);
   expect(scene.sendFrames(LINK_SECONDS, ROTATED_PAIR).rotated).not.toBeNull();
-  expect(scene.sendFrames(1, OWN_PAIR, ROTATED_PAIR)).toMatchObject({own: {isTrusted: true}, rotated: null});
 });
 
 describe('Fast Pair', () => {

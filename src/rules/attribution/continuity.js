@@ -21,6 +21,8 @@ const GAP_COST_PER_SECOND = 0.5;
 export const isSameProduct = (first, second) =>
   first.protocol === second.protocol && first.modelId === second.modelId && first.color === second.color;
 
+export const hasChargingBud = frame => frame.leftCharging || frame.rightCharging;
+
 export const getRssiDifference = (first, second) => Math.abs(first.meanRssi - second.meanRssi);
 
 const getSharedComponents = (first, second) =>

@@ -1,4 +1,5 @@
 // A source is what attribution knows about one saved device: which pair it follows, and on what evidence.
+import {isFrameOfModel} from '../device';
 import {canContinuePair} from './continuity';
 import {PAIR_TIMEOUT_MS, isTracked} from './tracking';
 
@@ -37,23 +38,17 @@ export function confirmPair(sources, source, pair) {
   source.isConfirmed = true;
 }
 
-export const isUnidentified = device => device.protocol === 'apple' && !device.modelId;
-
-/** An unknown model or color matches any. */
-export const matchesDevice = (device, frame) =>
-  device.protocol === frame.protocol &&
-  (frame.protocol !== 'apple' ||
-    ((device.modelId ?? frame.modelId) === frame.modelId && (device.color ?? frame.color) === frame.color));
+export const isUnidentified = device => device.protocol === 'apple' && device.modelId === null;
 
 /** Whether frames like this one, from a random address, can be the device's. */
 export function acceptsFrame(sources, source, frame, time) {
   const {device} = source;
-  if (!matchesDevice(device, frame) || time - source.bondedFrameTime <= PAIR_TIMEOUT_MS) {
+  if (!isFrameOfModel(device, frame) || time - source.bondedFrameTime <= PAIR_TIMEOUT_MS) {
     return false;
   }
   return (
     !isUnidentified(device) ||
-    (device.connected && !sources.some(other => !isUnidentified(other.device) && matchesDevice(other.device, frame)))
+    (device.connected && !sources.some(other => !isUnidentified(other.device) && isFrameOfModel(other.device, frame)))
   );
 }
 

@@ -1,5 +1,6 @@
+import {isFrameOfModel} from '../device';
 import {SECOND_MS} from '../time';
-import {confirmPair, createSource, matchesDevice, resetSelection} from './source';
+import {confirmPair, createSource, resetSelection} from './source';
 import {PAIR_TIMEOUT_MS, createTracker, getPairs, getSilenceMs, trackFrame} from './tracking';
 
 const SIMILAR_PAIR_WINDOW_MS = 15 * SECOND_MS;
@@ -70,5 +71,5 @@ export function isAttributedAddress(state, deviceId, mac) {
 /** The count includes the device's own pair. */
 export const countSimilarPairs = (state, device, time) =>
   getPairs(state.tracker).filter(
-    pair => getSilenceMs(pair, time) <= SIMILAR_PAIR_WINDOW_MS && matchesDevice(device, pair.latestSender.lastFrame),
+    pair => getSilenceMs(pair, time) <= SIMILAR_PAIR_WINDOW_MS && isFrameOfModel(device, pair.latestSender.lastFrame),
   ).length;

@@ -48,6 +48,7 @@ function createSender(tracker, {mac, frame, time}) {
     firstTime: time,
     lastFrame: frame,
     lastTime: time,
+    expiryTime: time,
     frameCount: 0,
     meanRssi: 0,
     nearOpenFrameCount: 0,
@@ -71,6 +72,7 @@ export function trackFrame(tracker, observation) {
   const sender = tracker.sendersByMac.get(mac) ?? createSender(tracker, observation);
   sender.lastFrame = frame;
   sender.lastTime = time;
+  sender.expiryTime = time + PAIR_TIMEOUT_MS;
   sender.nearOpenFrameCount = frame.lidOpen && rssi >= NEAR_RSSI ? sender.nearOpenFrameCount + 1 : 0;
   sender.pair.latestSender = sender;
   updateMeanRssi(sender, rssi, SENDER_RSSI_FRAME_COUNT);
@@ -81,7 +83,7 @@ export function trackFrame(tracker, observation) {
 /** Each of retainedPairs keeps its latest sender however long it is silent. */
 export function removeSilentSenders(tracker, time, retainedPairs) {
   tracker.sendersByMac.forEach(sender => {
-    const hasTimedOut = time - sender.lastTime > PAIR_TIMEOUT_MS;
+    const hasTimedOut = time > sender.expiryTime;
     if (hasTimedOut && !(sender === sender.pair.latestSender && retainedPairs.includes(sender.pair))) {
       removeFromPair(tracker, sender);
       tracker.sendersByMac.delete(sender.mac);
