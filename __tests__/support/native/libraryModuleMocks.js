@@ -4,6 +4,8 @@ export const ANDROID_API_LEVEL = 36;
 export const DOCUMENT_DIRECTORY = '/data/user/0/app.earmark/files';
 export const NOTIFEE_SERVICE_TASK_KEY = 'app.notifee.foreground-service-headless-task';
 
+const WINDOW_METRICS = {frame: {x: 0, y: 0, width: 390, height: 844}, insets: {top: 24, right: 0, bottom: 24, left: 0}};
+
 const createAsyncMock = (result = null) => jest.fn(async () => result);
 const EVENT_EMITTER_METHODS = {addListener: () => {}, removeListeners: () => {}};
 
@@ -96,6 +98,7 @@ export const createLibraryModuleMocks = ({storedItems, permissionStatuses, runHe
   NotifeeApiModule: createNotifeeMock(runHeadlessTask),
   RNCAsyncStorage: createAsyncStorageMock(storedItems),
   RNCImageCropPicker: {openCropper: jest.fn(), clean: createAsyncMock()},
+  RNCSafeAreaContext: {getConstants: () => ({initialWindowMetrics: WINDOW_METRICS})},
   RNFSManager: {
     ...EVENT_EMITTER_METHODS,
     RNFSDocumentDirectoryPath: DOCUMENT_DIRECTORY,
