@@ -1,6 +1,7 @@
 import {decodeAdvertisement} from '../protocols/decodeAdvertisement';
 import {acceptSource, deleteDevice, dropSource, setConnection} from '../redux/actions';
 import {selectDevice, selectDevices} from '../redux/selectors/devices';
+import {selectIdentification} from '../redux/selectors/search';
 import {updateDevice} from '../redux/slices/devices';
 import {
   attributeFrame,
@@ -19,10 +20,13 @@ export function startAdvertisementMonitor(context, batteries) {
   const searchListeners = new Set();
 
   function handleAttributedFrame({deviceId, isTrusted, pairId}, {frame, time}) {
-    if (!isIdentified(selectDevice(getState(), deviceId))) {
-      if (!isTrusted) {
-        return;
-      }
+    const device = selectDevice(getState(), deviceId);
+    // The case that the user opens to identify one device must not be read as another of the same model.
+    const isAmbiguous = !device.connected && selectIdentification(getState()).isRunning;
+    if (isAmbiguous || (!isIdentified(device) && !isTrusted)) {
+      return;
+    }
+    if (!isIdentified(device)) {
       dispatch(updateDevice({deviceId, changes: getModelFields(frame)}));
     }
     batteries.receiveFrame(deviceId, frame);

@@ -2,7 +2,7 @@ import {getProtocolFromUuids} from '../protocols/classifyDevice';
 import {reportConnectionEvent, setConnection} from '../redux/actions';
 import {selectDeviceByAddress, selectDevices} from '../redux/selectors/devices';
 import {selectCanUseBluetooth, selectIsAppVisible} from '../redux/selectors/phone';
-import {addDevice, updateDevice} from '../redux/slices/devices';
+import {updateDevice} from '../redux/slices/devices';
 import {callService} from '../redux/thunks/callService';
 import {isAdvertisingDevice} from '../rules/device';
 import {SECOND_MS} from '../rules/time';
@@ -14,7 +14,7 @@ const MAX_EVENT_AGE_MS = 30 * SECOND_MS;
  * Keeps each device's `connected` equal to the system's. A change can be seen first by a query and then by its
  * events, which repeat for each profile; reportConnectionEvent is dispatched for the first event only.
  */
-export async function startConnectionMonitor({services, dispatch, getState, onServiceEvent, onAction, onChange}) {
+export async function startConnectionMonitor({services, dispatch, getState, onServiceEvent, onChange}) {
   const {bluetooth, clock} = services;
   // By device id: the {isConnected, time} of a change for which no event has arrived yet.
   const unreportedChanges = new Map();
@@ -76,7 +76,7 @@ export async function startConnectionMonitor({services, dispatch, getState, onSe
       reportEvent(device.id, isConnected, clock.getTime());
     }
   });
-  onAction(addDevice, queryConnections);
+  onChange(state => selectDevices(state).length, queryConnections);
   onChange(selectCanUseBluetooth, queryConnections);
   onChange(selectIsAppVisible, isAppVisible => isAppVisible && queryConnections());
   await queryConnections();

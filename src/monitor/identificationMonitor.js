@@ -1,3 +1,4 @@
+import {selectDevice} from '../redux/selectors/devices';
 import {selectIdentification} from '../redux/selectors/search';
 import {rejectCandidate, setCandidate, startIdentification} from '../redux/slices/identification';
 import {createIdentificationState, findIdentificationCandidate} from '../rules/attribution';
@@ -22,8 +23,9 @@ export function startIdentificationMonitor({dispatch, getState, onAction, onChan
     if (!identificationState || rejectedAddresses.includes(mac)) {
       return;
     }
-    const ownerId = advertisements.findAddressOwnerId(mac);
-    if ((ownerId !== null && ownerId !== deviceId) || (candidate && candidate.frame.protocol !== frame.protocol)) {
+    // A disconnected device claims any open case of its model, which may be the user's second pair.
+    const owner = selectDevice(getState(), advertisements.findAddressOwnerId(mac));
+    if ((owner?.connected && owner.id !== deviceId) || (candidate && candidate.frame.protocol !== frame.protocol)) {
       return;
     }
     const found = findIdentificationCandidate(identificationState, observation, frame.protocol);

@@ -1,0 +1,103 @@
+import {SAMPLE_DEVICES} from '../../dev/simulator/sampleDevices';
+import {selectDevices} from '../../src/redux/selectors/devices';
+import {selectDiscovery, selectDiscoveryResults, selectIdentification} from '../../src/redux/selectors/search';
+import {startDiscovery} from '../../src/redux/slices/discovery';
+import {rejectCandidate, startIdentification} from '../../src/redux/slices/identification';
+import {saveDevice} from '../../src/redux/thunks/devices';
+import {pairDevice} from '../../src/redux/thunks/pairing';
+import {getLevels} from '../support/appQueries';
+import {APPLE_DEVICE, FAST_PAIR_DEVICE, OPEN_CASE, createTestRuntime} from '../support/createTestRuntime';
+
+const KEYBOARD = {macAddress: '02:00:00:00:00:0A', name: 'Keyboard', deviceClass: 0x0540, rssi: -50};
+const OPEN = {left: 80, right: 75, case: 40, ...OPEN_CASE};
+
+async function startScan(options) {
+  const app = await createTestRuntime({isAppVisible: true, ...options});
+  app.phone.bluetooth.addBondedDevice(SAMPLE_DEVICES.fastPair);
+  app.phone.bluetooth.addBondedDevice({...KEYBOARD, macAddress: '02:00:00:00:00:0B'});
+  app.phone.bluetooth.addNearbyDevice({...SAMPLE_DEVICES.unpaired, rssi: -60});
+  app.phone.bluetooth.addNearbyDevice(KEYBOARD);
+  app.dispatch(startDiscovery());
+  await app.advance(2000);
+  return app;
+}
+
+async function startIdentifying(protocol, options) {
+  const app = await startScan(options);
+  app.dispatch(startIdentification({protocol}));
+  await app.advance();
+  return app;
+}
+
+test('the results are the bonded and discovered audio devices', async () => {
+  expect((await startScan()).select(selectDiscoveryResults)).toMatchObject([
+    {name: 'WF-1000XM5', isBonded: true, rssi: null, uuidProtocol: 'fastPair'},
+    {name: 'Beats Fit Pro', isBonded: false, rssi: -60},
+  ]);
+});
+
+test('discovery is restarted until the 30 s end', async () => {
+  const app = await startScan();
+  await app.advance(27000);
+  expect(app.phone.bluetooth.isDiscovering()).toBe(true);
+  await app.advance(1000);
+  expect([app.phone.bluetooth.isDiscovering(), app.select(selectDiscovery).status]).toEqual([false, 'finished']);
+});
+
+test('turning Bluetooth on starts the scan', async () => {
+  const app = await startScan({preparePhone: phone => phone.bluetooth.setEnabled(false)});
+  app.phone.bluetooth.setEnabled(true);
+  await app.advance(2000);
+  expect(app.select(selectDiscoveryResults)).toHaveLength(2);
+});
+
+test('discovery is cancelled before pairing', async () => {
+  const app = await startScan();
+  app.phone.bluetooth.setPairingHandler(() => (app.phone.bluetooth.isDiscovering() ? 'failed' : 'paired'));
+  expect(await app.dispatch(pairDevice(app.select(selectDiscoveryResults)[1]))).toMatchObject({
+    outcome: 'paired',
+    bondedDevice: {isBonded: true, uuidProtocol: 'apple'},
+  });
+});
+
+test('saving twice gives one device', async () => {
+  const app = await startScan();
+  const action = saveDevice({bondedDevice: app.select(selectDiscoveryResults)[0], nameText: 'Mine'});
+  await Promise.all([app.dispatch(action), app.dispatch(action)]);
+  expect(app.select(selectDevices)).toHaveLength(1);
+});
+
+test('a confirmed candidate gives the saved device its levels at once', async () => {
+  const app = await startIdentifying('fastPair');
+  await app.broadcast(FAST_PAIR_DEVICE, OPEN);
+  const {candidate} = app.select(selectIdentification);
+  const bondedDevice = app.select(selectDiscoveryResults)[0];
+  const {deviceId} = await app.dispatch(saveDevice({bondedDevice, nameText: 'Mine', candidate}));
+  expect(getLevels(app, {id: deviceId})).toEqual([80, 75, 40]);
+});
+
+test('a Fast Pair device that was not confirmed uses the system level', async () => {
+  const app = await startScan();
+  await app.dispatch(saveDevice({bondedDevice: app.select(selectDiscoveryResults)[0], nameText: 'Mine'}));
+  expect(app.select(selectDevices)).toMatchObject([{protocol: 'system', capabilities: {splitBattery: false}}]);
+});
+
+test('a rejected candidate is not offered again', async () => {
+  const app = await startIdentifying('apple');
+  await app.broadcast(APPLE_DEVICE, OPEN);
+  app.dispatch(rejectCandidate());
+  await app.broadcast(APPLE_DEVICE, OPEN);
+  expect(app.select(selectIdentification)).toMatchObject({candidate: null, rejectedAddresses: [expect.any(String)]});
+});
+
+test('a second pair of a saved model can be identified while the first is disconnected', async () => {
+  const app = await startIdentifying('apple', {devices: [APPLE_DEVICE]});
+  await app.broadcast(APPLE_DEVICE, OPEN);
+  expect(app.select(selectIdentification).candidate).toMatchObject({frame: {left: 80}});
+});
+
+test('the case opened to identify a second pair gives the first pair no reading', async () => {
+  const app = await startIdentifying('apple', {devices: [APPLE_DEVICE]});
+  await app.broadcast(APPLE_DEVICE, OPEN);
+  expect(getLevels(app, APPLE_DEVICE)).toEqual([null, null, null]);
+});
