@@ -39,7 +39,7 @@ const EmptyState = ({
           {message}
         </AppText>
       ) : null}
-      {(onAction || children) && (
+      {(onAction || onSecondaryAction || children) && (
         <View style={styles.actions}>
           {onAction && <Button label={actionLabel} onPress={onAction} />}
           {onSecondaryAction && <Button variant="text" label={secondaryLabel} onPress={onSecondaryAction} />}

@@ -1,17 +1,22 @@
 import {StyleSheet, View} from 'react-native';
 import {TouchableRipple} from 'react-native-paper';
 import {CARD_PADDING} from '../../assets/dimensions';
+import {useIsNarrow} from '../hooks/useIsNarrow';
 import AppText from './AppText';
 import IconBadge from './IconBadge';
+
+// Below this the text needs the icon's room.
+const MIN_ICON_WINDOW_WIDTH = 290;
 
 /**
  * A row of a RowGroup, which is a button when it has `onPress`. `tone` tints `icon`, `trailing` follows the text, and
  * `children` go below the description.
  */
 const ListRow = ({icon, tone, title, description, trailing, onPress, children, ...touchableProps}) => {
+  const hasIcon = !useIsNarrow(MIN_ICON_WINDOW_WIDTH) && icon !== undefined;
   const content = (
     <View style={styles.row}>
-      {icon && <IconBadge name={icon} tone={touchableProps.disabled ? 'neutral' : tone} />}
+      {hasIcon && <IconBadge name={icon} tone={touchableProps.disabled ? 'neutral' : tone} />}
       <View style={styles.text}>
         <AppText variant="heading" tone={touchableProps.disabled ? 'secondaryText' : 'text'}>
           {title}

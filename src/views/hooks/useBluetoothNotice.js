@@ -25,7 +25,7 @@ export function useBluetoothNotice() {
     return {
       icon: 'bluetooth-off',
       title: 'Bluetooth is off',
-      message: 'Turn it on so that Earmark can hear your earbuds.',
+      message: 'Turn it on to read and find your earbuds.',
       actionLabel: 'Turn on',
       onAction: () => dispatch(enableBluetooth()),
     };

@@ -25,7 +25,7 @@ const DeviceDetailScreen = ({navigation, route}) => {
       hero={<DeviceHero formFactor={device.formFactor} hasCase={device.capabilities.caseFull} />}
     >
       {bluetoothNotice && <Banner {...bluetoothNotice} />}
-      <LevelsCard deviceId={deviceId} />
+      <LevelsCard device={device} isWaitingExplained={isReadingOverdue || bluetoothNotice !== null} />
       {isReadingOverdue && !bluetoothNotice && (
         <Banner
           icon="wrench-outline"

@@ -22,9 +22,8 @@ const DevicesScreen = ({navigation}) => {
     <Button
       icon="plus"
       label="Add"
-      disabled={!canAddDevice}
       onPress={openAddDevice}
-      style={[styles.addButton, canAddDevice && {boxShadow: `0 4px 12px ${palette.floatingShadow}`}]}
+      style={[styles.addButton, {boxShadow: `0 4px 12px ${palette.floatingShadow}`}]}
     />
   );
 
@@ -32,7 +31,7 @@ const DevicesScreen = ({navigation}) => {
     <Screen
       title="Devices"
       subtitle={deviceIds.length > 0 ? `${connectedCount} of ${deviceIds.length} connected` : null}
-      floatingAction={addButton}
+      floatingAction={canAddDevice && addButton}
     >
       <StatusBanners />
       <StorageBanners />

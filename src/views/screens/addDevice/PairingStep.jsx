@@ -45,6 +45,8 @@ const PairingStep = ({result, onPaired, onCancel}) => {
         illustration={<Spinner />}
         title={result.name ? `Pairing with ${result.name}` : 'Pairing'}
         message="Choose Pair when Android asks. The request may appear as a notification."
+        secondaryLabel="Choose another device"
+        onSecondaryAction={onCancel}
       />
     );
   }

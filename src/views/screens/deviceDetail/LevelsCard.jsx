@@ -9,30 +9,28 @@ import Card from '../../components/Card';
 import Divider from '../../components/Divider';
 import ListRow from '../../components/ListRow';
 
-function getNote({hasReading, isConnected, components}, phoneReportedLevel, time) {
-  if (phoneReportedLevel) {
-    return {
-      icon: 'cellphone',
-      title: `Phone reports ${phoneReportedLevel.level}%`,
-      description: `One level for the pair, ${formatComponentCaption(phoneReportedLevel, time)}`,
-    };
-  }
-  if (hasReading) {
-    return null;
-  }
-  const singleLevelHint = isConnected ? 'It usually arrives within a minute.' : 'Connect this device to see its level.';
+const getPhoneLevelNote = (component, time) => ({
+  icon: 'cellphone',
+  title: `Phone reports ${component.level}%`,
+  description: `One level for the pair, ${formatComponentCaption(component, time)}`,
+});
+
+function getWaitingNote(device) {
+  const connectionHint = device.connected ? 'It usually arrives within a minute.' : 'Connect it to see its level.';
   return {
     icon: 'timer-sand',
     title: 'Waiting for the first reading',
-    description: components.length > 1 ? 'Open the case next to your phone.' : singleLevelHint,
+    description: device.capabilities.caseFull ? 'Open the case next to your phone.' : connectionHint,
   };
 }
 
-const LevelsCard = ({deviceId}) => {
+/** `isWaitingExplained` is true while a banner says why no reading arrives. */
+const LevelsCard = ({device, isWaitingExplained}) => {
   const {time} = useSelector(selectClock);
-  const summary = useSelector(state => selectDeviceSummary(state, deviceId));
-  const phoneReportedLevel = useSelector(state => selectPhoneReportedLevel(state, deviceId));
-  const note = getNote(summary, phoneReportedLevel, time);
+  const summary = useSelector(state => selectDeviceSummary(state, device.id));
+  const phoneReportedLevel = useSelector(state => selectPhoneReportedLevel(state, device.id));
+  const isWaiting = !summary.hasReading && !isWaitingExplained;
+  const note = phoneReportedLevel ? getPhoneLevelNote(phoneReportedLevel, time) : isWaiting && getWaitingNote(device);
 
   return (
     <Card>

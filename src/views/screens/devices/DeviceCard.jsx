@@ -12,9 +12,12 @@ import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import Chip from '../../components/Chip';
 import Divider from '../../components/Divider';
-import Icon from '../../components/Icon';
+import {useIsNarrow} from '../../hooks/useIsNarrow';
 import CardLevels from './CardLevels';
+import CardStatus from './CardStatus';
 import {getAgeText, getStatusLines} from './cardText';
+
+const MIN_COMPACT_WINDOW_WIDTH = 360;
 
 const DeviceCard = ({deviceId}) => {
   const navigation = useNavigation();
@@ -24,6 +27,7 @@ const DeviceCard = ({deviceId}) => {
   const isCollectingData = useSelector(state => selectDrainRate(state, deviceId).percentPerHour === null);
   const lastSeen = useSelector(state => selectLastSeen(state, deviceId));
   const clock = useSelector(selectClock);
+  const isCompact = !useIsNarrow(MIN_COMPACT_WINDOW_WIDTH) && summary.components.length === 1;
 
   const modelClass = [getModelName(device), FORM_FACTOR_LABELS[device.formFactor]].filter(Boolean).join(' · ');
   const connectionLabel = device.connected ? 'Connected' : 'Disconnected';
@@ -37,8 +41,8 @@ const DeviceCard = ({deviceId}) => {
       onPress={() => navigation.navigate('DeviceDetail', {deviceId})}
       contentStyle={styles.content}
     >
-      <View style={styles.wrappingRow}>
-        <View style={styles.shrinking}>
+      <View style={styles.heading}>
+        <View style={styles.names}>
           <AppText variant="cardTitle">{device.displayName}</AppText>
           <AppText variant="bodySmall" tone="secondaryText">
             {modelClass}
@@ -46,24 +50,10 @@ const DeviceCard = ({deviceId}) => {
         </View>
         <Chip label={connectionLabel} tone={device.connected ? 'success' : 'neutral'} />
       </View>
-      <CardLevels components={summary.components} formFactor={device.formFactor} />
-      <Divider />
-      <View style={styles.wrappingRow}>
-        <View style={[styles.shrinking, styles.statusLines]}>
-          {statusLines.map(({icon, text}) => (
-            <View key={icon} style={styles.statusLine}>
-              <Icon name={icon} size={18} tone="primary" />
-              <AppText variant="label" style={styles.shrinking}>
-                {text}
-              </AppText>
-            </View>
-          ))}
-        </View>
-        {ageText && (
-          <AppText variant="footnote" tone="secondaryText">
-            {ageText}
-          </AppText>
-        )}
+      <View style={isCompact ? styles.compactBody : styles.body}>
+        <CardLevels components={summary.components} formFactor={device.formFactor} />
+        {!isCompact && <Divider />}
+        <CardStatus lines={statusLines} ageText={ageText} isCompact={isCompact} />
       </View>
     </Card>
   );
@@ -71,7 +61,7 @@ const DeviceCard = ({deviceId}) => {
 
 const styles = StyleSheet.create({
   content: {gap: 13, paddingVertical: 16},
-  wrappingRow: {
+  heading: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
@@ -79,9 +69,9 @@ const styles = StyleSheet.create({
     columnGap: 10,
     rowGap: 6,
   },
-  shrinking: {flexShrink: 1},
-  statusLines: {gap: 6},
-  statusLine: {flexDirection: 'row', alignItems: 'center', gap: 8},
+  names: {flexShrink: 1},
+  body: {gap: 13},
+  compactBody: {flexDirection: 'row', alignItems: 'center', gap: 12},
 });
 
 export default memo(DeviceCard);

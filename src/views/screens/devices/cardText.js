@@ -7,14 +7,16 @@ export function getAgeText({hasReading, isStale, receivedAt}, clock) {
   return isStale ? 'stale' : `updated ${formatAge(receivedAt, clock.time)}`;
 }
 
-function getEstimateLine({estimateText, hasReading, isConnected}, isCollectingData) {
+function getEstimateLine({estimateText, hasReading, isConnected, readingTimeText}, isCollectingData) {
   if (estimateText) {
     return {icon: 'clock-outline', text: estimateText};
   }
   if (!hasReading) {
     return {icon: 'timer-sand', text: isConnected ? 'Waiting for the first reading' : 'No reading yet'};
   }
-  return {icon: 'timer-sand', text: isCollectingData ? 'Collecting data' : 'Waiting for a new reading'};
+  return isCollectingData
+    ? {icon: 'timer-sand', text: 'Collecting data'}
+    : {icon: 'clock-outline', text: `Last reading ${readingTimeText}`};
 }
 
 function getLastSeenLine(lastSeen, clock) {

@@ -44,7 +44,7 @@ const IdentifyStep = ({skipLabel, onSkip, onConfirm}) => {
         <View style={styles.status}>
           <Spinner size="small" />
           <AppText variant="label" tone="secondaryText">
-            Listening…
+            Searching…
           </AppText>
         </View>
       </EmptyState>

@@ -35,7 +35,7 @@ const OnboardingIllustration = ({stepKey, size}) => {
           {stepKey === 'lastSeen' && (
             <G clipPath={`url(#${clipId})`}>
               <Path d={STREET_PATH} fill="none" stroke={onHeader} strokeOpacity={0.16} strokeWidth={3.5} />
-              <Circle cx="50" cy="62" r="21" fill={onHeader} fillOpacity={0.18} stroke={onHeader} strokeWidth={0.5} />
+              <Circle cx="50" cy="62" r="14" fill={onHeader} fillOpacity={0.24} />
             </G>
           )}
         </Svg>

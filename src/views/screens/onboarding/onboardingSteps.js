@@ -12,7 +12,7 @@ export const FEATURE_STEPS = [
   {
     key: 'lastSeen',
     title: 'See where you last had them',
-    message: 'If you choose, Earmark saves the place where they disconnected. It stays on this phone.',
+    message: 'Choose to save the place where they disconnect. It stays on this phone.',
   },
 ];
 
@@ -20,13 +20,13 @@ export const FEATURE_STEPS = [
 export const PERMISSION_STEPS = [
   {
     key: 'bluetooth',
-    title: 'Let Earmark hear your earbuds',
+    title: 'Let Earmark see nearby earbuds',
     message: 'The Nearby devices permission lets Earmark find your earbuds and read their battery.',
     allowLabel: 'Allow nearby devices',
   },
   {
     key: 'notifications',
-    title: 'Get a warning in time',
+    title: 'Get a warning while there is still time',
     message: 'Notifications tell you when an earbud runs low and when the case is full.',
     allowLabel: 'Allow notifications',
   },
