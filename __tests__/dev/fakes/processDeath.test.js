@@ -49,3 +49,11 @@ test('setCallError makes one method reject until it is cleared', async () => {
   phone.setCallError('screen.isOn', null);
   expect(await phone.services.screen.isOn()).toBe(true);
 });
+
+test('process death releases the screen', async () => {
+  const phone = createFakePhone();
+  await phone.services.screen.setKeepAwake(true);
+  expect(phone.screen.isKeptAwake()).toBe(true);
+  phone.killProcess();
+  expect(phone.screen.isKeptAwake()).toBe(false);
+});

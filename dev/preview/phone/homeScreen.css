@@ -4,7 +4,7 @@
   display: flex;
   flex-direction: column;
   gap: 12px;
-  padding: calc(var(--inset-top) + 16px) 0 calc(var(--inset-bottom) + 8px);
+  padding: calc(var(--inset-top) + 16px) 0 calc(var(--inset-bottom) + 20px);
   background: linear-gradient(160deg, #4d6489, #6b6283 55%, #7c5c52);
   color: #fff;
 }

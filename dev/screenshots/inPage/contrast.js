@@ -4,6 +4,7 @@ import {getAncestors, quoteText} from './textRuns';
 const MIN_CONTRAST_RATIO = 4.5;
 // The worst tenth of the samples is ignored: a glyph's edge can touch a neighboring shape.
 const SAMPLE_QUANTILE = 0.1;
+const SAMPLE_SPACING = 2;
 
 const toLinear = channel => (channel <= 10.31 ? channel / 3294.6 : ((channel / 255 + 0.055) / 1.055) ** 2.4);
 const getLuminance = ([red, green, blue]) =>
@@ -14,18 +15,18 @@ const getContrastRatio = (firstColor, secondColor) => {
   return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
 };
 
-/** Resolves to a function from CSS pixel coordinates to `[red, green, blue]`. */
+/** Resolves to a function from CSS pixel coordinates to a color as one number. */
 export const loadPixels = async base64Png => {
   const image = await window.createImageBitmap(await (await fetch(`data:image/png;base64,${base64Png}`)).blob());
   const context = new window.OffscreenCanvas(image.width, image.height).getContext('2d');
   context.drawImage(image, 0, 0);
-  const {data} = context.getImageData(0, 0, image.width, image.height);
+  const pixels = new Uint32Array(context.getImageData(0, 0, image.width, image.height).data.buffer);
+  const {width} = image;
   const pixelRatio = window.devicePixelRatio;
-  return (x, y) => {
-    const offset = (Math.floor(y * pixelRatio) * image.width + Math.floor(x * pixelRatio)) * 4;
-    return [data[offset], data[offset + 1], data[offset + 2]];
-  };
+  return ({x, y}) => pixels[Math.floor(y * pixelRatio) * width + Math.floor(x * pixelRatio)];
 };
+
+const toChannels = pixel => [...new Uint8Array(Uint32Array.of(pixel).buffer, 0, 3)];
 
 const getTextColor = element => {
   const style = window.getComputedStyle(element);
@@ -37,10 +38,11 @@ const getTextColor = element => {
 };
 
 const listPoints = ({left, top, right, bottom}) => {
+  const [endX, endY] = [Math.min(right, window.innerWidth), Math.min(bottom, window.innerHeight)];
   const points = [];
-  for (let y = Math.max(0, top); y < Math.min(bottom, window.innerHeight); y++) {
-    for (let x = Math.max(0, left); x < Math.min(right, window.innerWidth); x++) {
-      points.push([x, y]);
+  for (let y = Math.max(0, top); y < endY; y += SAMPLE_SPACING) {
+    for (let x = Math.max(0, left); x < endX; x += SAMPLE_SPACING) {
+      points.push({x, y});
     }
   }
   return points;
@@ -54,16 +56,17 @@ const measureContrast = ({element, rects}, getPixel, getBackgroundPixel) => {
     return !hasPointerEvents || element.contains(topElement);
   };
   const points = rects.filter(isUncovered).flatMap(listPoints);
-  const isGlyphPoint = point =>
-    getPixel(...point).some((value, index) => value !== getBackgroundPixel(...point)[index]);
-  const glyphPoints = points.filter(isGlyphPoint);
-  const {channels, opacity} = getTextColor(element);
+  const glyphPoints = points.filter(point => getPixel(point) !== getBackgroundPixel(point));
   // Text in its background's color changes no pixel.
-  const ratios = (glyphPoints.length > 0 ? glyphPoints : points).map(point => {
-    const background = getBackgroundPixel(...point);
-    const foreground = channels.map((value, index) => value * opacity + background[index] * (1 - opacity));
-    return getContrastRatio(foreground, background);
-  });
+  const backgroundPixels = (glyphPoints.length > 0 ? glyphPoints : points).map(getBackgroundPixel);
+  const {channels, opacity} = getTextColor(element);
+  const getRatio = background =>
+    getContrastRatio(
+      channels.map((value, index) => value * opacity + background[index] * (1 - opacity)),
+      background,
+    );
+  const ratiosByPixel = new Map([...new Set(backgroundPixels)].map(pixel => [pixel, getRatio(toChannels(pixel))]));
+  const ratios = backgroundPixels.map(pixel => ratiosByPixel.get(pixel));
   return ratios.sort((first, second) => first - second)[Math.floor(ratios.length * SAMPLE_QUANTILE)] ?? null;
 };
 
