@@ -45,7 +45,7 @@ export function startDiagnosisMonitor(context, advertisements) {
     updateTimer.start(UPDATE_INTERVAL_MS);
     const device = selectDiagnosedDevice(getState());
     const time = getMonotonicTime();
-    if (!selectCanUseBluetooth(getState()) || !selectIsAppVisible(getState())) {
+    if (!selectCanUseBluetooth(getState()) || !selectIsAppVisible(getState()) || !device.connected) {
       listenStartTime = time;
     }
     const evidence = {
