@@ -6,6 +6,7 @@ import {selectMonitoringStatus} from '../../src/redux/selectors/monitoring';
 import {selectFailures, selectGrants} from '../../src/redux/selectors/phone';
 import {startDiagnosis} from '../../src/redux/slices/diagnosis';
 import {startDiscovery} from '../../src/redux/slices/discovery';
+import {startFinder} from '../../src/redux/slices/finder';
 import {removeDevice} from '../../src/redux/thunks/devices';
 import {pairDevice} from '../../src/redux/thunks/pairing';
 import {enableBluetooth, openPermissionSettings, requestPermission} from '../../src/redux/thunks/phone';
@@ -41,6 +42,7 @@ async function useEveryFeature(app) {
   await app.disconnect(APPLE);
   await app.dispatch(removeDevice(HEADPHONES.id));
   const actions = [
+    startFinder(APPLE.id),
     startDiscovery(),
     pairDevice({macAddress: '02:00:00:00:00:09'}),
     startDiagnosis(APPLE.id),

@@ -112,3 +112,10 @@ test.each([
   await app.advance();
   expect([app.select(selectFinder).status, app.phone.bleScanner.getMode()]).toEqual([status, 'off']);
 });
+
+test('the screen is kept on until the search ends', async () => {
+  const app = await startSearch();
+  expect(app.phone.screen.isKeptAwake()).toBe(true);
+  await app.advance(120000);
+  expect(app.phone.screen.isKeptAwake()).toBe(false);
+});

@@ -3,6 +3,7 @@ import {selectIsAppVisible} from '../redux/selectors/phone';
 import {selectFinder} from '../redux/selectors/search';
 import {selectAppSettings} from '../redux/selectors/settings';
 import {startFinder, updateFinder} from '../redux/slices/finder';
+import {callService} from '../redux/thunks/callService';
 import {getAverageRssi, getBand, getPulseIntervalMs, getStrength, getTrend} from '../rules/finderSignal';
 import {
   FINDER_DURATION_MS,
@@ -99,6 +100,8 @@ export function startFinderMonitor(context, advertisements) {
     advertisements.addSearchListener(handleAdvertisement);
   });
   onChange(selectIsRunning, isRunning => {
+    // The screen would time out during the search, and Android suspends an unfiltered scan while it is off.
+    dispatch(callService('keepAwake', ({screen}) => screen.setKeepAwake(isRunning)));
     if (!isRunning) {
       updateTimer.cancel();
       vibrationTimer.cancel();

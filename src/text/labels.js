@@ -26,6 +26,7 @@ export const FAILURE_MESSAGES = {
   notifications: "A notification couldn't be shown. Check Earmark's notification settings.",
   service: "The monitoring notification couldn't be updated.",
   media: "Earmark couldn't pause or resume playback.",
+  keepAwake: "Earmark couldn't keep the screen on. Tap it now and then, or the search will stop.",
   popup: "The battery popup couldn't be updated.",
   widgets: "A widget couldn't be updated. Earmark will try again with the next reading.",
   photos: "Earmark couldn't reach the popup photo in its storage.",
