@@ -57,6 +57,11 @@ describe('appState', () => {
 });
 
 describe('screen', () => {
+  test.each([true, false])('setKeepAwake passes %s to Kotlin', async isKeptAwake => {
+    await services.screen.setKeepAwake(isKeptAwake);
+    expect(native.EarmarkScreen.setKeepAwake).toHaveBeenCalledWith(isKeptAwake);
+  });
+
   test('a state change is delivered as a boolean', () => {
     const values = recordValues(services.screen.addStateListener);
     native.emitKotlinEvent('earmarkScreenState', {isOn: false});

@@ -5,6 +5,7 @@ export function createScreen() {
   const {EarmarkScreen} = NativeModules;
   return {
     isOn: () => EarmarkScreen.isOn(),
+    setKeepAwake: isKeptAwake => EarmarkScreen.setKeepAwake(isKeptAwake),
     addStateListener: listener => addNativeListener('earmarkScreenState', ({isOn}) => listener(isOn)),
   };
 }

@@ -1,6 +1,10 @@
 import {KOTLIN_EVENTS, KOTLIN_MODULES} from './androidSources';
 
-const ARGUMENT_CHECKS = {String: value => typeof value === 'string', Int: Number.isInteger};
+const ARGUMENT_CHECKS = {
+  Boolean: value => typeof value === 'boolean',
+  String: value => typeof value === 'string',
+  Int: Number.isInteger,
+};
 
 const DEFAULT_RESULTS = {
   canDrawOverlays: true,
