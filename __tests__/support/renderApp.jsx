@@ -1,4 +1,5 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {DeviceEventEmitter} from 'react-native';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import App from '../../App';
 import TextMapView from '../../dev/fakes/TextMapView';
@@ -45,7 +46,11 @@ export async function renderApp(options = {}) {
   }
 
   /** Presses the control with the accessible `name` (a string or a RegExp) and `role`. */
-  const press = (name, role = 'button') => perform(() => fireEvent.press(screen.getByRole(role, {name})));
+  const press = (name, role = 'button') =>
+    perform(() => {
+      // The handler's promise is not awaited: it can be waiting for the answer to a dialog.
+      fireEvent.press(screen.getByRole(role, {name}));
+    });
 
   await mountApp();
   return {
@@ -58,6 +63,7 @@ export async function renderApp(options = {}) {
     press,
     openTab: name => press(name, 'tab'),
     toggleSwitch: name => press(name, 'switch'),
+    pressSystemBack: () => perform(() => DeviceEventEmitter.emit('hardwareBackPress')),
     enterText: (label, text) => perform(() => fireEvent.changeText(screen.getByLabelText(label), text)),
 
     /** `linkName` is 'device', 'last-seen' or 'find'. */
