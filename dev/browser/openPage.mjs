@@ -7,8 +7,8 @@ const LIBRARY_MESSAGE_PATTERNS = [
   /^TouchableWithoutFeedback is deprecated/,
 ];
 
-const LOAD_TIMEOUT_MS = 120000;
-const ACTION_TIMEOUT_MS = 10000;
+export const LOAD_TIMEOUT_MS = 120000;
+const ACTION_TIMEOUT_MS = 20000;
 
 /**
  * Opens `url` in a new context. Resolves to `{page, takeProblems}`, which returns and clears the console errors and

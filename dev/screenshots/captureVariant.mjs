@@ -6,7 +6,15 @@ const MAX_PAGE_HEIGHT = 6000;
 const MAX_RESIZE_COUNT = 3;
 const HIDE_TEXT_STYLE = '* {-webkit-text-fill-color: transparent !important} text {fill: transparent !important}';
 
-const takeScreenshot = (page, options) => page.screenshot({animations: 'disabled', timeout: 60000, ...options});
+// Playwright's `style` and `caret` options write to every frame, which the map page's Content Security Policy refuses.
+const takeScreenshot = page => page.screenshot({animations: 'disabled', caret: 'initial', timeout: 60000});
+
+const takeScreenshotWithoutText = async page => {
+  const styleElement = await page.addStyleTag({content: HIDE_TEXT_STYLE});
+  const image = await takeScreenshot(page);
+  await styleElement.evaluate(element => element.remove());
+  return image;
+};
 
 /** Makes the window tall enough that nothing scrolls. Resolves to whether it had to. */
 const expandToContent = async (page, driver) => {
@@ -30,7 +38,7 @@ export const captureVariant = async (page, driver, variant) => {
   await driver.waitUntilSettled();
   const image = await takeScreenshot(page);
   const fullImage = (await expandToContent(page, driver)) ? await takeScreenshot(page) : null;
-  const backgroundImage = await takeScreenshot(page, {style: HIDE_TEXT_STYLE});
+  const backgroundImage = await takeScreenshotWithoutText(page);
   const findings = await callInPage(
     page,
     AUDIT_URL,
