@@ -1,9 +1,10 @@
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useSelector} from 'react-redux';
+import {useDispatch, useSelector} from 'react-redux';
 import {MAX_CONTENT_WIDTH, SCREEN_MARGIN} from '../../assets/dimensions';
 import {FINDER_PALETTE} from '../../assets/palette';
 import {selectDevice} from '../../redux/selectors/devices';
+import {openPermissionSettings} from '../../redux/thunks/phone';
 import Header from '../components/Header';
 import Countdown from './findNearby/Countdown';
 import FinderActions from './findNearby/FinderActions';
@@ -13,14 +14,32 @@ import Radar from './findNearby/Radar';
 import SignalReadout from './findNearby/SignalReadout';
 import {useFinder} from './findNearby/useFinder';
 
+const MAX_TITLE_NAME_LENGTH = 18;
+
+// A long name in the title's type would push the signal off a small screen.
+const getHeaderTitles = name =>
+  name.length > MAX_TITLE_NAME_LENGTH ? {title: 'Find Nearby', subtitle: name} : {title: `Find ${name}`};
+
 const FindNearbyScreen = ({navigation, route}) => {
   const {deviceId} = route.params;
+  const dispatch = useDispatch();
   const insets = useSafeAreaInsets();
   const device = useSelector(state => selectDevice(state, deviceId));
   const finder = useFinder(deviceId);
   const content = PHASE_CONTENT[finder.phase];
   const colors = content.barCount > 0 ? FINDER_PALETTE[finder.phase] : FINDER_PALETTE.noSignal;
-  const openLastSeen = () => navigation.navigate('LastSeen', {deviceId}, {pop: true});
+  const secondaryActions = {
+    lastSeen: {
+      icon: 'map-marker',
+      label: 'Open Last Seen',
+      onPress: () => navigation.navigate('LastSeen', {deviceId}, {pop: true}),
+    },
+    settings: {
+      icon: 'cog-outline',
+      label: 'Open settings',
+      onPress: () => dispatch(openPermissionSettings('bluetooth')),
+    },
+  };
 
   return (
     <View
@@ -35,7 +54,7 @@ const FindNearbyScreen = ({navigation, route}) => {
       ]}
     >
       <Header
-        title={`Find ${device.displayName}`}
+        {...getHeaderTitles(device.displayName)}
         onBack={navigation.goBack}
         trailing={finder.isRunning && <Countdown remainingSeconds={finder.remainingSeconds} />}
       />
@@ -45,7 +64,7 @@ const FindNearbyScreen = ({navigation, route}) => {
           <FinderMessage
             title={content.title}
             message={content.message}
-            onOpenLastSeen={content.offersLastSeen ? openLastSeen : null}
+            action={secondaryActions[content.secondaryAction]}
           >
             {content.barCount > 0 && (
               <SignalReadout

@@ -2,22 +2,21 @@ import {StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {FINDER_PALETTE} from '../../../assets/palette';
 import {selectAppSettings} from '../../../redux/selectors/settings';
-import {enableBluetooth} from '../../../redux/thunks/phone';
 import {setFinderMuted} from '../../../redux/thunks/settings';
 import Button from '../../components/Button';
 import IconButton from '../../components/IconButton';
-import {usePermissionRequest} from '../../hooks/usePermissionRequest';
+import {useBluetoothNotice} from '../../hooks/useBluetoothNotice';
 
 /** `finder` is the result of useFinder. */
 const FinderActions = ({finder, labelColor}) => {
   const dispatch = useDispatch();
-  const requestPermission = usePermissionRequest();
+  const bluetoothNotice = useBluetoothNotice();
   const isMuted = useSelector(state => selectAppSettings(state).isFinderMuted);
 
   const searchAgain = {label: 'Search again', onPress: finder.startSearch};
   const mainAction = {
-    denied: {label: 'Allow nearby devices', onPress: () => requestPermission('bluetooth')},
-    bluetoothOff: {label: 'Turn on Bluetooth', onPress: () => dispatch(enableBluetooth())},
+    denied: {label: 'Allow nearby devices', onPress: bluetoothNotice?.onAction},
+    bluetoothOff: {label: 'Turn on Bluetooth', onPress: bluetoothNotice?.onAction},
     stopped: searchAgain,
     ended: searchAgain,
   }[finder.phase] ?? {label: 'Stop', onPress: finder.stopSearch};

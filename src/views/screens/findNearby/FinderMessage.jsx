@@ -4,8 +4,8 @@ import {LIMITED_FONT_SCALE} from '../../../assets/typography';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 
-/** The title is a live region, so TalkBack announces each change of band. */
-const FinderMessage = ({title, message, onOpenLastSeen, children}) => (
+/** The title is a live region, so TalkBack announces each change of band. `action` holds Button props. */
+const FinderMessage = ({title, message, action, children}) => (
   <View style={styles.container}>
     <AppText
       role="heading"
@@ -19,16 +19,7 @@ const FinderMessage = ({title, message, onOpenLastSeen, children}) => (
     </AppText>
     {message && <AppText style={styles.message}>{message}</AppText>}
     {children}
-    {onOpenLastSeen && (
-      <Button
-        isCompact
-        variant="inverseText"
-        icon="map-marker"
-        label="Open Last Seen"
-        onPress={onOpenLastSeen}
-        style={styles.lastSeen}
-      />
-    )}
+    {action && <Button isCompact variant="inverseText" style={styles.action} {...action} />}
   </View>
 );
 
@@ -38,7 +29,7 @@ const styles = StyleSheet.create({
   title: {textAlign: 'center'},
   bandTitle: {fontSize: 42, lineHeight: 50},
   message: {maxWidth: 340, color: FINDER_PALETTE.secondaryText, textAlign: 'center'},
-  lastSeen: {marginTop: 6, backgroundColor: FINDER_PALETTE.panel},
+  action: {marginTop: 6, backgroundColor: FINDER_PALETTE.panel},
 });
 
 export default FinderMessage;

@@ -6,7 +6,7 @@ import {useReducedMotion} from '../../hooks/useReducedMotion';
 import Pulse from './Pulse';
 import RadarRings from './RadarRings';
 
-const MIN_SIZE = 150;
+const MIN_SIZE = 124;
 const DISC_SHARE = 0.38;
 const PULSE_SHARE = 0.9;
 

@@ -1,8 +1,10 @@
 import {StyleSheet, View} from 'react-native';
 import {CONTROL_RADIUS} from '../../../assets/dimensions';
 import {FINDER_PALETTE} from '../../../assets/palette';
+import {LIMITED_FONT_SCALE} from '../../../assets/typography';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
+import {SIGNAL_HINT} from './phaseContent';
 
 const BAR_NUMBERS = [1, 2, 3, 4];
 
@@ -19,7 +21,7 @@ const SignalReadout = ({barCount, trend, isUncertain, color}) => {
     <>
       <View style={styles.trend}>
         <Icon name={icon} size={20} color={color} />
-        <AppText variant="heading" style={[styles.rowText, {color}]}>
+        <AppText variant="heading" maxFontSizeMultiplier={LIMITED_FONT_SCALE} style={[styles.rowText, {color}]}>
           {label}
         </AppText>
       </View>
@@ -29,7 +31,7 @@ const SignalReadout = ({barCount, trend, isUncertain, color}) => {
         ))}
       </View>
       <AppText variant="bodySmall" style={styles.hint}>
-        Signal is a hint, not a distance
+        {SIGNAL_HINT}
       </AppText>
       {isUncertain && (
         <View aria-live="polite" style={styles.notice}>

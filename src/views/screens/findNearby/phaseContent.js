@@ -1,5 +1,7 @@
 import {FINDER_BAND_LABELS} from '../../../text/labels';
 
+export const SIGNAL_HINT = 'Signal is a hint, not a distance';
+
 /**
  * What the screen shows in each phase of useFinder. `barCount` is the signal level out of four, `pulseMs` is the period
  * of the radar's pulse, and `icon` replaces the device's picture.
@@ -11,37 +13,41 @@ export const PHASE_CONTENT = {
   far: {title: FINDER_BAND_LABELS.far, barCount: 1, pulseMs: 2200},
   searching: {
     title: FINDER_BAND_LABELS.searching,
-    message: 'Walk around slowly and hold your phone in front of you.',
+    message: `Walk around slowly.\n${SIGNAL_HINT}.`,
     pulseMs: 2800,
   },
   notDetected: {
     title: FINDER_BAND_LABELS.notDetected,
     message: 'Earbuds broadcast only when they are out of the case and not connected elsewhere.',
     pulseMs: 2800,
-    offersLastSeen: true,
+    secondaryAction: 'lastSeen',
   },
   ended: {
     title: 'Search ended',
     message: 'To save battery, a search ends after 2 minutes or when you leave Earmark.',
-    offersLastSeen: true,
+    secondaryAction: 'lastSeen',
   },
-  stopped: {title: 'Search stopped', message: 'Earmark is no longer listening for the signal.', offersLastSeen: true},
+  stopped: {
+    title: 'Search stopped',
+    message: 'Earmark is no longer listening for the signal.',
+    secondaryAction: 'lastSeen',
+  },
   scanFailed: {
     title: 'Scan interrupted',
     message: 'Earmark keeps trying. If nothing changes, turn Bluetooth off and on.',
     icon: 'alert-outline',
-    offersLastSeen: true,
+    secondaryAction: 'lastSeen',
   },
   bluetoothOff: {
     title: 'Bluetooth is off',
     message: 'Earmark needs Bluetooth to pick up the signal.',
     icon: 'bluetooth-off',
-    offersLastSeen: true,
+    secondaryAction: 'lastSeen',
   },
   denied: {
     title: 'Permission needed',
     message: 'Earmark needs the nearby devices permission to pick up the signal.',
     icon: 'shield-lock-outline',
-    offersLastSeen: true,
+    secondaryAction: 'settings',
   },
 };

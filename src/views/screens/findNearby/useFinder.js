@@ -1,6 +1,6 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useState} from 'react';
-import {useDispatch, useSelector} from 'react-redux';
+import {useDispatch, useSelector, useStore} from 'react-redux';
 import {selectCanUseBluetooth, selectFailures, selectGrants} from '../../../redux/selectors/phone';
 import {selectFinder} from '../../../redux/selectors/search';
 import {startFinder, stopFinder} from '../../../redux/slices/finder';
@@ -22,6 +22,7 @@ function selectPhase(state, isStopped) {
 /** Runs the finder while the screen is focused and Bluetooth is usable. `phase` is a key of PHASE_CONTENT. */
 export function useFinder(deviceId) {
   const dispatch = useDispatch();
+  const store = useStore();
   const canUseBluetooth = useSelector(selectCanUseBluetooth);
   const {status, remainingSeconds, trend, isUncertain} = useSelector(selectFinder);
   const [isStopped, setIsStopped] = useState(false);
@@ -43,8 +44,13 @@ export function useFinder(deviceId) {
         return undefined;
       }
       startSearch();
-      return () => dispatch(stopFinder());
-    }, [canUseBluetooth, dispatch, startSearch]),
+      return () => {
+        // Another device's finder, opened on top of this one, starts before this screen loses focus.
+        if (selectFinder(store.getState()).deviceId === deviceId) {
+          dispatch(stopFinder());
+        }
+      };
+    }, [canUseBluetooth, deviceId, dispatch, startSearch, store]),
   );
 
   const isRunning = canUseBluetooth && !isStopped && status !== 'ended';

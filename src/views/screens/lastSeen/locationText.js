@@ -1,4 +1,4 @@
-export const NOT_LIVE_STATEMENT = 'This is a saved disconnection location, not live tracking.';
+export const NOT_LIVE_STATEMENT = 'A saved disconnection location, not live tracking';
 
 // Five decimals resolve about 1 m. The result can be pasted into any maps app.
 export const formatCoordinates = ({lat, lon}) => `${lat.toFixed(5)}, ${lon.toFixed(5)}`;

@@ -33,7 +33,7 @@ export function useInactiveNotice(deviceId) {
       title: 'Location is not allowed',
       message: 'Earmark needs the location permission to save where this device disconnects.',
       actionLabel: 'Allow location',
-      onAction: () => requestPermission('location'),
+      onAction: () => requestPermission('location', {isExplained: true}),
     },
     paused: {
       icon: 'pause-circle-outline',
