@@ -24,13 +24,15 @@ async function disconnectAndWait(app) {
   return at;
 }
 
+const createLinkEvent = app => ({type: 'disconnect', macAddress: DEVICE.macAddress, at: app.phone.clock.getTime()});
+
 async function disconnectWhileDead(app, delayMs) {
   app.phone.killProcess();
-  const at = app.phone.clock.getTime();
+  const event = createLinkEvent(app);
   await app.disconnect(DEVICE);
   await app.advance(delayMs);
   await app.launch();
-  return {type: 'disconnect', macAddress: DEVICE.macAddress, at};
+  return event;
 }
 
 test('the record has the time of the disconnect, not of the fix', async () => {
@@ -43,19 +45,24 @@ test('the disconnect events of two profiles and of the link request one fix', as
   const {app, requests} = await createConnectedApp();
   await app.disconnect(DEVICE);
   await app.disconnect(DEVICE);
-  app.runtime.handleSystemEvent({type: 'disconnect', macAddress: DEVICE.macAddress, at: app.phone.clock.getTime()});
+  app.runtime.handleSystemEvent(createLinkEvent(app));
   await app.advance(MINUTE_MS);
   expect(requests).toMatchObject([{timeoutMs: 20000}]);
 });
 
 test('a link event while audio stays connected requests no fix', async () => {
   const {app, requests} = await createConnectedApp();
-  await app.runtime.handleSystemEvent({
-    type: 'disconnect',
-    macAddress: DEVICE.macAddress,
-    at: app.phone.clock.getTime(),
-  });
+  app.runtime.handleSystemEvent(createLinkEvent(app));
+  await app.advance(MINUTE_MS);
   expect(requests).toEqual([]);
+});
+
+test("a link event that precedes the profile's event keeps its task until the fix is saved", async () => {
+  const {app} = await createConnectedApp();
+  const keysAtEnd = app.runtime.handleSystemEvent(createLinkEvent(app)).then(() => getStoredKeys(app));
+  await app.advance(2500);
+  await disconnectAndWait(app);
+  expect(await keysAtEnd).toContain('earmark/v1/lastSeen/apple');
 });
 
 test('the record keeps where each bud was', async () => {

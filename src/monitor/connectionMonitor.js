@@ -9,12 +9,14 @@ import {SECOND_MS} from '../rules/time';
 
 // Android redelivers a broadcast after process death, and the phone has moved on by then.
 const MAX_EVENT_AGE_MS = 30 * SECOND_MS;
+// The audio profiles can report a disconnect after the link does, and the fix that follows needs the task's wake lock.
+const PROFILE_EVENT_DELAY_MS = 3 * SECOND_MS;
 
 /**
  * Keeps each device's `connected` equal to the system's. A change can be seen first by a query and then by its
  * events, which repeat for each profile; reportConnectionEvent is dispatched for the first event only.
  */
-export async function startConnectionMonitor({services, dispatch, getState, onServiceEvent, onChange}) {
+export async function startConnectionMonitor({services, dispatch, getState, waitForDelay, onServiceEvent, onChange}) {
   const {bluetooth, clock} = services;
   // By device id: the {isConnected, time} of a change for which no event has arrived yet.
   const unreportedChanges = new Map();
@@ -88,6 +90,9 @@ export async function startConnectionMonitor({services, dispatch, getState, onSe
       const device = selectDeviceByAddress(getState(), macAddress);
       if (device) {
         reportEvent(device.id, type === 'connect', at);
+      }
+      if (device?.connected && type === 'disconnect') {
+        await waitForDelay(PROFILE_EVENT_DELAY_MS);
       }
     },
   };

@@ -14,6 +14,7 @@ export function createMonitorContext({services, store, listenerMiddleware}) {
     getMonotonicTime,
     runDueTimers,
     createTimer,
+    waitForDelay: delayMs => new Promise(resolve => createTimer(resolve).start(delayMs)),
 
     /** Subscribes through a service's `add...Listener` method, running late timers before each event. */
     onServiceEvent: (addListener, listener) =>

@@ -10,14 +10,14 @@ import {cancelNotifications, showNotification} from './notifications';
 const usesLeftBehindAlert = device => device?.leftBehindEnabled && device.capabilities.inCaseDetect;
 
 /** Warns when the link drops while a bud is out of the case and the pair is then no longer heard. */
-export function startLeftBehindMonitor({services, dispatch, getState, createTimer, onAction, trackTask}, batteries) {
+export function startLeftBehindMonitor({services, dispatch, getState, waitForDelay, onAction, trackTask}, batteries) {
   // By device id: its latest connection event. A later one supersedes the disconnect that is being waited on.
   const latestEvents = new Map();
 
   async function checkAfterDelay(event) {
     const {deviceId, time: disconnectedAt} = event;
     const delayMs = Math.max(0, disconnectedAt + LEFT_BEHIND_DELAY_MS - services.clock.getTime());
-    await new Promise(resolve => createTimer(resolve).start(delayMs));
+    await waitForDelay(delayMs);
 
     const state = getState();
     const device = selectDevice(state, deviceId);
