@@ -94,7 +94,7 @@ test.each([
   ['typical', 'About 4 h 10 min left'],
   ['typical', 'Case · charging'],
   ['low', 'Left · low'],
-  ['unknown', 'was 100%'],
+  ['unknown', 'Case was 100%'],
   ['stale', 'Stale · 28 May 10:48 AM'],
   ['noReading', 'No reading yet'],
   ['singleLow', 'Updated 09:41'],

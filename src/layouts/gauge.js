@@ -6,10 +6,7 @@ import {estimateTextWidth} from './typography';
 
 export const TRACK_OPACITY = 0.16;
 
-function getStatusText({level, lastKnownLevel, isCharging, isStale}) {
-  if (level === null) {
-    return lastKnownLevel === null ? null : `was ${lastKnownLevel}%`;
-  }
+function getStatusText({level, isCharging, isStale}) {
   if (isStale) {
     return 'stale';
   }
@@ -19,11 +16,21 @@ function getStatusText({level, lastKnownLevel, isCharging, isStale}) {
   return getLevelRange(level) === 'low' ? 'low' : null;
 }
 
+/** Always three captions, so that gauges can be compared at the same index. */
+function getCaptions(component) {
+  const {label, level, lastKnownLevel} = component;
+  if (level === null && lastKnownLevel !== null) {
+    // Without room for both, the last known level says more than the label, which the artwork repeats.
+    return [`${label} was ${lastKnownLevel}%`, `was ${lastKnownLevel}%`, label];
+  }
+  const statusText = level === null ? null : getStatusText(component);
+  return [statusText ? `${label} · ${statusText}` : label, label, label];
+}
+
 function createGauge(component, formFactor, theme) {
   const {key, label, level, lastKnownLevel, isCharging, isStale} = component;
   const isCurrent = level !== null && !isStale;
   const range = isCurrent ? getLevelRange(level) : null;
-  const statusText = getStatusText(component);
   return {
     key,
     level,
@@ -33,10 +40,7 @@ function createGauge(component, formFactor, theme) {
     artwork: ARTWORK[getArtworkKey(key, formFactor)],
     badgeIcons: [isCurrent && isCharging && 'lightning-bolt', range === 'low' && 'exclamation-thick'].filter(Boolean),
     label,
-    // Without room for both, the last known level says more than the label, which the artwork repeats.
-    captions: statusText
-      ? [`${label} · ${statusText}`, level === null ? statusText : label, label]
-      : [label, label, label],
+    captions: getCaptions(component),
   };
 }
 

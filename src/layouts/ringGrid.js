@@ -31,7 +31,10 @@ function fitArrangement(box, arrangement, maxDiameter) {
       height * rowCount + gap * (rowCount - 1) <= box.height
     );
   };
-  let cell = measureCell(Math.floor(Math.min(maxDiameter, box.height / rowCount)), arrangement);
+  let cell = measureCell(
+    Math.floor(Math.min(maxDiameter, box.height / rowCount, box.width / columnCount)),
+    arrangement,
+  );
   while (!isInsideBox(cell) && cell.diameter > MIN_DIAMETER) {
     cell = measureCell(cell.diameter - 1, arrangement);
   }

@@ -1,8 +1,11 @@
+// Time for the worn earbuds' frames to be attributed.
+const READING_DELAY_MS = 30000;
 const WHITE_PHOTO_URI =
   'data:image/svg+xml;utf8,<svg xmlns="http://www.w3.org/2000/svg" width="1200" height="800"><rect width="1200" height="800" fill="#FFFFFF"/></svg>';
 
 const openPopupTab = async (scene, options) => {
   await scene.startWithSampleWeek(options);
+  await scene.advance(READING_DELAY_MS);
   await scene.tap('Popup');
   await scene.waitFor('Show battery popup');
 };

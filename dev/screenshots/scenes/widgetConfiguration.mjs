@@ -1,4 +1,8 @@
+// Time for the worn earbuds' frames to be attributed.
+const READING_DELAY_MS = 30000;
+
 const addWidget = async (scene, size) => {
+  await scene.advance(READING_DELAY_MS);
   await scene.app.goHome();
   await scene.launcher.addWidget(size);
   await scene.waitFor('Battery widget');

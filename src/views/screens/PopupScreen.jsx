@@ -9,7 +9,6 @@ import AddWidgetCard from './popup/AddWidgetCard';
 import LivePopupPreview from './popup/LivePopupPreview';
 import OverlayBanner from './popup/OverlayBanner';
 import PopupOptionsCard from './popup/PopupOptionsCard';
-import ShowPopupRow from './popup/ShowPopupRow';
 import ThemeCard from './popup/ThemeCard';
 
 const HEADER_OVERLAP_BY_STYLE = {full: 110, mini: 38};
@@ -25,12 +24,11 @@ const PopupScreen = () => {
   );
 
   return (
-    <Screen title="Popup & Themes" overlap={HEADER_OVERLAP_BY_STYLE[style]}>
+    <Screen title="Popup & Themes" subtitle="Style your popup and widgets" overlap={HEADER_OVERLAP_BY_STYLE[style]}>
       <LivePopupPreview />
       <PopupOptionsCard />
       <OverlayBanner />
       <ThemeCard />
-      <ShowPopupRow />
       <SectionTitle>Home screen widget</SectionTitle>
       <AddWidgetCard />
     </Screen>

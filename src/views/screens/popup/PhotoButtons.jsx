@@ -11,7 +11,7 @@ const REMOVAL_DIALOG = {
   icon: 'delete-outline',
   title: 'Remove this photo?',
   message: "Earmark deletes its cropped copy. The original stays in your phone's gallery.",
-  confirmLabel: 'Remove',
+  confirmLabel: 'Remove copy',
   cancelLabel: 'Cancel',
   isDestructive: true,
 };

@@ -1,4 +1,4 @@
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {CARD_PADDING} from '../../../assets/dimensions';
 import {selectGrants} from '../../../redux/selectors/phone';
@@ -8,6 +8,7 @@ import Card from '../../components/Card';
 import SegmentedControl from '../../components/SegmentedControl';
 import SwitchRow from '../../components/SwitchRow';
 import {usePermissionRequest} from '../../hooks/usePermissionRequest';
+import ShowPopupButton from './ShowPopupButton';
 
 const STYLE_OPTIONS = [
   {value: 'full', label: 'Full card'},
@@ -36,20 +37,31 @@ const PopupOptionsCard = () => {
         value={enabled}
         onValueChange={setEnabled}
       />
-      <SegmentedControl
-        label="Popup style"
-        options={STYLE_OPTIONS}
-        value={style}
-        onValueChange={value => dispatch(savePopupSettings({style: value}))}
-        style={styles.styleControl}
-      />
+      <View style={styles.styleRow}>
+        <SegmentedControl
+          label="Popup style"
+          options={STYLE_OPTIONS}
+          value={style}
+          onValueChange={value => dispatch(savePopupSettings({style: value}))}
+          style={styles.styleControl}
+        />
+        <ShowPopupButton style={styles.showButton} />
+      </View>
     </Card>
   );
 };
 
 const styles = StyleSheet.create({
   content: {padding: 0},
-  styleControl: {marginHorizontal: CARD_PADDING, marginBottom: CARD_PADDING},
+  styleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 10,
+    paddingHorizontal: CARD_PADDING,
+    paddingBottom: CARD_PADDING,
+  },
+  styleControl: {flexGrow: 8, minWidth: 180, maxWidth: '100%'},
+  showButton: {flexGrow: 1},
 });
 
 export default PopupOptionsCard;
