@@ -48,6 +48,13 @@ export const createAppHost = (phone, MapView, notifyChange) => {
     setForeground('home');
   };
 
+  /** Another app's Activity covers this one until `action` ends. The app reads the phone's settings again on return. */
+  const runInExternalActivity = async action => {
+    phone.appState.setVisible(false);
+    await action();
+    updateVisibility();
+  };
+
   const sendSystemEvent = event => startProcess().handleSystemEvent({...event, at: phone.clock.getTime()});
 
   phone.screen.addStateListener(updateVisibility);
@@ -77,6 +84,7 @@ export const createAppHost = (phone, MapView, notifyChange) => {
     startProcess,
     openApp,
     goHome: () => setForeground('home'),
+    runInExternalActivity,
     killProcess,
     restartProcess: () => {
       killProcess();

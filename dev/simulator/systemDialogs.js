@@ -7,6 +7,8 @@ const PERMISSION_QUESTIONS = {
   backgroundLocation: 'Allow Earmark to access this device’s location all the time?',
 };
 
+const PERMISSION_CHOICES = {Allow: true, 'Don’t allow': false};
+
 // Android stops asking after the second denial.
 const MAX_DENIAL_COUNT = 2;
 
@@ -30,15 +32,15 @@ export const createSystemDialogs = ({phone, app, launcher, notifyChange}) => {
       notifyChange();
     });
 
-  /** Another app's Activity covers this one, so the app sees a visibility change on return. */
-  const showExternalActivity = async (title, message, choices, applyChoice = () => {}) => {
-    phone.appState.setVisible(false);
-    applyChoice(await showDialog(title, message, choices));
-    app.setForeground(app.getForeground());
+  const showPermissionSettings = async name => {
+    const isGranted = await showDialog(PERMISSION_LABELS[name], 'Android settings for Earmark', PERMISSION_CHOICES);
+    if (isGranted !== phone.permissions.isGranted(name)) {
+      phone.permissions.setGrant(name, isGranted);
+    }
   };
 
   phone.permissions.setRequestHandler(async name => {
-    if (await showDialog(PERMISSION_QUESTIONS[name], null, {Allow: true, 'Don’t allow': false})) {
+    if (await showDialog(PERMISSION_QUESTIONS[name], null, PERMISSION_CHOICES)) {
       return 'granted';
     }
     denialCounts[name] = (denialCounts[name] ?? 0) + 1;
@@ -54,14 +56,8 @@ export const createSystemDialogs = ({phone, app, launcher, notifyChange}) => {
   );
 
   const effectHandlers = {
-    settingsOpened: ({name}) =>
-      showExternalActivity(
-        PERMISSION_LABELS[name],
-        'Android settings for Earmark',
-        {Allow: true, 'Don’t allow': false},
-        isGranted => isGranted !== phone.permissions.isGranted(name) && phone.permissions.setGrant(name, isGranted),
-      ),
-    urlOpened: ({url}) => showExternalActivity('Maps', url, {'Back to Earmark': null}),
+    settingsOpened: ({name}) => app.runInExternalActivity(() => showPermissionSettings(name)),
+    urlOpened: ({url}) => app.runInExternalActivity(() => showDialog('Maps', url, {'Back to Earmark': null})),
     widgetPinRequested: async ({size, isAccepted}) => {
       if (isAccepted && (await showDialog('Earmark widget', null, {'Add to home screen': true, Cancel: false}))) {
         launcher.pinWidget(size);

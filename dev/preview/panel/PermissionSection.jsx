@@ -2,7 +2,8 @@ import {PERMISSION_LABELS} from '../../simulator/permissionLabels';
 import Section from './Section';
 import Toggle from './Toggle';
 
-const PermissionSection = ({permissions}) => {
+const PermissionSection = ({simulator: {phone, app}}) => {
+  const {permissions} = phone;
   const names = Object.keys(PERMISSION_LABELS);
   const status = `${names.filter(permissions.isGranted).length} of ${names.length} granted`;
 
@@ -13,7 +14,7 @@ const PermissionSection = ({permissions}) => {
           key={name}
           label={PERMISSION_LABELS[name]}
           isOn={permissions.isGranted(name)}
-          onChange={isGranted => permissions.setGrant(name, isGranted)}
+          onChange={isGranted => app.runInExternalActivity(() => permissions.setGrant(name, isGranted))}
         />
       ))}
     </Section>

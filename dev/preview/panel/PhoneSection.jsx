@@ -4,7 +4,8 @@ import Toggle from './Toggle';
 
 const NO_FIX_LABEL = 'No fix';
 
-const PhoneSection = ({phone: {bluetooth, screen, media, clock, location}}) => {
+const PhoneSection = ({simulator: {phone, app}}) => {
+  const {bluetooth, screen, media, clock, location} = phone;
   const positionName = Object.keys(POSITIONS).find(name => POSITIONS[name].lat === location.getFix()?.lat);
 
   return (
@@ -13,7 +14,11 @@ const PhoneSection = ({phone: {bluetooth, screen, media, clock, location}}) => {
         <Toggle label="Bluetooth" isOn={bluetooth.isEnabled()} onChange={bluetooth.setEnabled} />
         <Toggle label="Screen on" isOn={screen.isOn()} onChange={screen.setOn} />
         <Toggle label="Music playing" isOn={media.isPlaying()} onChange={media.setPlaying} />
-        <Toggle label="24-hour clock" isOn={clock.is24HourFormat()} onChange={clock.set24HourFormat} />
+        <Toggle
+          label="24-hour clock"
+          isOn={clock.is24HourFormat()}
+          onChange={isOn => app.runInExternalActivity(() => clock.set24HourFormat(isOn))}
+        />
       </div>
       <label className="field">
         Position

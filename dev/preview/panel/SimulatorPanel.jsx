@@ -33,12 +33,12 @@ const SimulatorPanel = ({session, display, onDisplayChange}) => {
         <div>
           <DeviceSection devices={simulator.devices} deviceKey={deviceKey} onSelect={setDeviceKey} />
           {isAdvertiser && <RadioSection simulator={simulator} deviceKey={deviceKey} />}
-          <PermissionSection permissions={simulator.phone.permissions} />
-          <FaultSection phone={simulator.phone} />
+          <PermissionSection simulator={simulator} />
+          <FaultSection simulator={simulator} />
         </div>
         <div>
           {isAdvertiser && <PastedFrameSection key={deviceKey} device={device} />}
-          <PhoneSection phone={simulator.phone} />
+          <PhoneSection simulator={simulator} />
           <AppSection simulator={simulator} />
           <ClockSection simulator={simulator} />
           <DisplaySection display={display} onChange={onDisplayChange} />

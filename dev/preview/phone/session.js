@@ -33,7 +33,7 @@ export const createSession = ({isScripted, onSimulatorCreated}) => {
 
   if (!isScripted) {
     const savedState = loadSavedState();
-    startSimulator(savedState?.snapshot ?? createFreshSnapshot(), Date.now() + (savedState?.clockOffsetMs ?? 0));
+    startSimulator({...createFreshSnapshot(), ...savedState?.snapshot}, Date.now() + (savedState?.clockOffsetMs ?? 0));
   }
 
   return {getSimulator: () => simulator, reset};
