@@ -6,11 +6,11 @@ import {saveAlertSettings} from '../../redux/thunks/settings';
 import Banner from '../components/Banner';
 import RowGroup from '../components/RowGroup';
 import Screen from '../components/Screen';
+import StatusBanners from '../components/StatusBanners';
 import SwitchRow from '../components/SwitchRow';
 import {usePermissionRequest} from '../hooks/usePermissionRequest';
 import CaseAlerts from './alerts/CaseAlerts';
 import ThresholdSlider from './alerts/ThresholdSlider';
-import StatusBanners from './devices/StatusBanners';
 
 const AlertsScreen = () => {
   const dispatch = useDispatch();

@@ -3,7 +3,7 @@ import {selectGrants} from '../../redux/selectors/phone';
 import RowGroup from '../components/RowGroup';
 import Screen from '../components/Screen';
 import SectionTitle from '../components/SectionTitle';
-import StatusBanners from './devices/StatusBanners';
+import StatusBanners from '../components/StatusBanners';
 import AboutSection from './settings/AboutSection';
 import MonitoringSwitch from './settings/MonitoringSwitch';
 import PermissionRow from './settings/PermissionRow';
@@ -16,9 +16,11 @@ const SettingsScreen = () => {
     <Screen title="Settings" subtitle="Monitoring, permissions and privacy">
       <RowGroup>
         <MonitoringSwitch />
-        <PermissionRow {...BATTERY_OPTIMIZATION_ROW} />
       </RowGroup>
       <StatusBanners />
+      <RowGroup>
+        <PermissionRow {...BATTERY_OPTIMIZATION_ROW} />
+      </RowGroup>
       <SectionTitle>Permissions</SectionTitle>
       <RowGroup>
         {PERMISSION_ROWS.map(row => (

@@ -3,14 +3,16 @@ import {StyleSheet, View} from 'react-native';
 import {LineChart} from 'react-native-gifted-charts/dist/LineChart';
 import {MAX_LEVEL, PLOT_HEIGHT, PLOT_INSET, createLineData} from './chartGeometry';
 
-// The buds often have equal levels, so the left line is wide enough to show from under the right one.
-// The `single` level of a split device follows the lower bud, so it is drawn underneath.
+// In drawing order. The `single` level of a split device follows the lower bud, so it goes underneath. The buds often
+// have equal levels, so the left line is wide enough to show from under the right one.
 const LINE_STYLES = {
-  left: {thickness: 3.5, dataPointsRadius: 3, zIndex: 1},
-  right: {thickness: 1.75, dataPointsRadius: 2, zIndex: 2},
-  case: {thickness: 2.5, dataPointsRadius: 2.5, zIndex: 3},
-  single: {thickness: 2.5, dataPointsRadius: 2.5, zIndex: 0},
+  single: {thickness: 2.5, dataPointsRadius: 2.5},
+  left: {thickness: 3.5, dataPointsRadius: 3},
+  right: {thickness: 1.75, dataPointsRadius: 2},
+  case: {thickness: 2.5, dataPointsRadius: 2.5},
 };
+
+const sortForDrawing = series => Object.keys(LINE_STYLES).flatMap(key => series.filter(item => item.key === key));
 
 // A hidden series stays in the data set, because LineChart keeps its paths by index.
 const createLine = ({key, segments, color, isVisible}, getX) => ({
@@ -29,7 +31,7 @@ const ChartLines = ({series, getX, width}) => (
     <LineChart
       // LineChart recomputes its paths when `data` changes identity, but not when `dataSet` does.
       data={[]}
-      dataSet={[createAxisLine(width), ...series.map(item => createLine(item, getX))]}
+      dataSet={[createAxisLine(width), ...sortForDrawing(series).map(item => createLine(item, getX))]}
       width={width}
       height={PLOT_HEIGHT}
       maxValue={MAX_LEVEL}

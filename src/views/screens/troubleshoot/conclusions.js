@@ -118,6 +118,6 @@ export const CONCLUSIONS = {
     icon: 'check-circle-outline',
     tone: 'success',
     sentence: 'Everything works, and levels are arriving.',
-    advice: 'The case reports its level only while an earbud is inside.',
+    advice: 'Most cases report their level only while an earbud is inside.',
   },
 };
