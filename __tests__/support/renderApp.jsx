@@ -6,7 +6,7 @@ import TextMapView from '../../dev/fakes/TextMapView';
 import {createDeviceUrl} from '../../src/rules/links';
 import {createTestRuntime} from './createTestRuntime';
 
-const WINDOW_METRICS = {
+export const WINDOW_METRICS = {
   frame: {x: 0, y: 0, width: 390, height: 844},
   insets: {top: 24, right: 0, bottom: 16, left: 0},
 };

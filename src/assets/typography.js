@@ -23,5 +23,8 @@ export const TEXT_STYLES = {
   captionBold: createTextStyle(FONTS.bold, 12, 16),
 };
 
-/** Limit for text that is already large or stays on screen while the content scrolls, such as headers and tabs. */
+/** Like Android 14, enlarges text of 18 dp or more less than body text, so that a long word still fits on a line. */
+export const getMaxFontScale = variant => (TEXT_STYLES[variant].fontSize >= 18 ? 1.6 : undefined);
+
+/** Limit for text that stays on screen while the content scrolls, such as headers and tabs. */
 export const LIMITED_FONT_SCALE = 1.3;

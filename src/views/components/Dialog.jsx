@@ -33,7 +33,7 @@ const Dialog = ({
       animationInTiming={FADE_DURATION_MS}
       animationOutTiming={FADE_DURATION_MS}
       backdropColor={palette.scrim}
-      backdropOpacity={0.55}
+      backdropOpacity={0.62}
       deviceHeight={frame.height}
       deviceWidth={frame.width}
       statusBarTranslucent
@@ -51,11 +51,11 @@ const Dialog = ({
             {title}
           </AppText>
           <AppText tone="secondaryText">{message}</AppText>
-          <View style={styles.actions}>
-            <Button label={confirmLabel} variant={isDestructive ? 'destructive' : 'filled'} onPress={onConfirm} />
-            <Button label={cancelLabel} variant="text" onPress={onCancel} />
-          </View>
         </ScrollView>
+        <View style={styles.actions}>
+          <Button label={confirmLabel} variant={isDestructive ? 'destructive' : 'filled'} onPress={onConfirm} />
+          <Button label={cancelLabel} variant="text" onPress={onCancel} />
+        </View>
       </View>
     </Modal>
   );
@@ -64,9 +64,9 @@ const Dialog = ({
 const styles = StyleSheet.create({
   modal: {alignItems: 'center', marginHorizontal: DIALOG_MARGIN},
   dialog: {flexShrink: 1, width: '100%', maxWidth: 400, borderRadius: 28, overflow: 'hidden'},
-  content: {gap: 8, padding: 24, paddingBottom: 12},
+  content: {gap: 8, padding: 24, paddingBottom: 10},
   title: {marginTop: 8},
-  actions: {gap: 4, marginTop: 14},
+  actions: {gap: 4, paddingHorizontal: 24, paddingVertical: 12},
 });
 
 export default Dialog;

@@ -1,4 +1,4 @@
-import {LIMITED_FONT_SCALE, TEXT_STYLES} from '../../assets/typography';
+import {TEXT_STYLES} from '../../assets/typography';
 import {getLevelRange} from '../../rules/levelRange';
 import AppText from './AppText';
 
@@ -15,7 +15,7 @@ function getTone({level, isStale, isCharging}) {
 
 /** The level of a Component (docs/services.md) as a large number, or a dash while it is unknown. */
 const LevelText = ({component, variant}) => {
-  const textProps = {variant, tone: getTone(component), maxFontSizeMultiplier: LIMITED_FONT_SCALE};
+  const textProps = {variant, tone: getTone(component)};
   const {fontSize, lineHeight} = TEXT_STYLES[variant];
   return (
     <AppText {...textProps} style={{minHeight: lineHeight * MIN_HEIGHT_SCALE}}>

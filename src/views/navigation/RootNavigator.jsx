@@ -3,8 +3,6 @@ import {createStackNavigator} from '@react-navigation/stack';
 import {useEffect, useMemo, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
-import {selectDeviceIds} from '../../redux/selectors/devices';
-import {selectAppSettings} from '../../redux/selectors/settings';
 import {usePalette} from '../hooks/usePalette';
 import {useReducedMotion} from '../hooks/useReducedMotion';
 import AddDeviceScreen from '../screens/AddDeviceScreen';
@@ -14,6 +12,7 @@ import FindNearbyScreen from '../screens/FindNearbyScreen';
 import HistoryScreen from '../screens/HistoryScreen';
 import IdentifyScreen from '../screens/IdentifyScreen';
 import LastSeenScreen from '../screens/LastSeenScreen';
+import {selectIsFirstLaunch} from '../screens/onboarding/selectIsFirstLaunch';
 import OnboardingScreen from '../screens/OnboardingScreen';
 import TroubleshootScreen from '../screens/TroubleshootScreen';
 import DeviceGuard from './DeviceGuard';
@@ -35,9 +34,6 @@ const DEVICE_SCREENS = {
 const renderDeviceGuard = layoutProps => <DeviceGuard {...layoutProps} />;
 
 const getDeviceId = ({params}) => params.deviceId;
-
-// A saved device proves an earlier launch even if the settings could not be read.
-const selectIsFirstLaunch = state => !selectAppSettings(state).isOnboarded && selectDeviceIds(state).length === 0;
 
 /** Opens the screen of `incomingUrl` and then calls `onUrlOpened`. */
 const RootNavigator = ({incomingUrl, onUrlOpened}) => {

@@ -6,9 +6,10 @@ import Button from '../components/Button';
 import DeviceArtwork from '../components/DeviceArtwork';
 import EmptyState from '../components/EmptyState';
 import Screen from '../components/Screen';
+import StatusBanners from '../components/StatusBanners';
+import {useIsShort} from '../hooks/useIsShort';
 import {usePalette} from '../hooks/usePalette';
 import DeviceCard from './devices/DeviceCard';
-import StatusBanners from './devices/StatusBanners';
 import StorageBanners from './devices/StorageBanners';
 
 const DevicesScreen = ({navigation}) => {
@@ -16,6 +17,8 @@ const DevicesScreen = ({navigation}) => {
   const deviceIds = useSelector(selectDeviceIds, shallowEqual);
   const connectedCount = useSelector(state => selectConnectedDevices(state).length);
   const canAddDevice = useSelector(state => selectGrants(state).bluetooth);
+  // In a short window it would cover the button of the empty state.
+  const isAddButtonHidden = useIsShort() && deviceIds.length === 0;
   const openAddDevice = () => navigation.navigate('AddDevice');
 
   const addButton = (
@@ -31,7 +34,7 @@ const DevicesScreen = ({navigation}) => {
     <Screen
       title="Devices"
       subtitle={deviceIds.length > 0 ? `${connectedCount} of ${deviceIds.length} connected` : null}
-      floatingAction={canAddDevice && addButton}
+      floatingAction={canAddDevice && !isAddButtonHidden && addButton}
     >
       <StatusBanners />
       <StorageBanners />

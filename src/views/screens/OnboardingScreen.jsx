@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useDispatch, useSelector} from 'react-redux';
@@ -16,9 +16,13 @@ import {usePermissionRequest} from '../hooks/usePermissionRequest';
 import OnboardingIllustration from './onboarding/OnboardingIllustration';
 import {FEATURE_STEPS, PERMISSION_STEPS} from './onboarding/onboardingSteps';
 import PageDots from './onboarding/PageDots';
+import {selectIsFirstLaunch} from './onboarding/selectIsFirstLaunch';
 import {useHorizontalSwipe} from './onboarding/useHorizontalSwipe';
 
 const PAGE_MARGIN = 24;
+const MIN_ILLUSTRATION_SIZE = 96;
+const MAX_ILLUSTRATION_SIZE = 320;
+const MIN_LARGE_TITLE_WINDOW_WIDTH = 350;
 // The height of everything but the illustration, at a font scale of 1.
 const TEXT_AND_BUTTONS_HEIGHT = 390;
 
@@ -27,23 +31,29 @@ const OnboardingScreen = ({navigation}) => {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const {width, height, fontScale} = useWindowDimensions();
-  const isNarrow = useIsNarrow(350);
+  const isNarrow = useIsNarrow(MIN_LARGE_TITLE_WINDOW_WIDTH);
   const requestPermission = usePermissionRequest();
   const grants = useSelector(selectGrants);
+  const isFirstLaunch = useSelector(selectIsFirstLaunch);
   const [steps] = useState(() => [...FEATURE_STEPS, ...PERMISSION_STEPS.filter(({key}) => !grants[key])]);
   const [stepIndex, setStepIndex] = useState(0);
   const step = steps[stepIndex];
   const isLastStep = stepIndex === steps.length - 1;
   const freeHeight = height - insets.top - insets.bottom - TEXT_AND_BUTTONS_HEIGHT * Math.sqrt(fontScale);
-  const illustrationSize = Math.max(120, Math.min(320, width - 2 * PAGE_MARGIN, freeHeight));
+  const illustrationSize = Math.min(MAX_ILLUSTRATION_SIZE, width - 2 * PAGE_MARGIN, freeHeight);
 
   const moveStep = offset => steps[stepIndex + offset] && setStepIndex(stepIndex + offset);
   const swipeHandlers = useHorizontalSwipe(moveStep);
   useBackHandler(stepIndex > 0 ? () => moveStep(-1) : null);
 
+  useEffect(() => {
+    if (!isFirstLaunch) {
+      navigation.replace('Tabs');
+    }
+  }, [isFirstLaunch, navigation]);
+
   const finish = () => {
     dispatch(finishOnboarding());
-    navigation.replace('Tabs');
   };
 
   const completeStep = async () => {
@@ -65,7 +75,9 @@ const OnboardingScreen = ({navigation}) => {
           Earmark
         </AppText>
         <View style={styles.illustration}>
-          <OnboardingIllustration stepKey={step.key} size={illustrationSize} />
+          {illustrationSize >= MIN_ILLUSTRATION_SIZE && (
+            <OnboardingIllustration stepKey={step.key} size={illustrationSize} />
+          )}
         </View>
         <AppText
           role="heading"

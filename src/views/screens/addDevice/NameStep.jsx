@@ -17,7 +17,7 @@ const NameStep = ({result, candidate, nameText, onChangeText, onSave}) => {
     <Card contentStyle={styles.content}>
       <View style={styles.device}>
         <View style={[styles.picture, {backgroundColor: palette.primaryContainer}]}>
-          <DeviceArtwork formFactor={formFactor} size={50} />
+          <DeviceArtwork formFactor={formFactor} size={46} />
         </View>
         <View style={styles.text}>
           <AppText variant="cardTitle">{modelName ?? (result.name || FORM_FACTOR_LABELS[formFactor])}</AppText>

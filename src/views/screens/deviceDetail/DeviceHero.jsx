@@ -1,11 +1,10 @@
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import Artwork from '../../components/Artwork';
-
-const MIN_WINDOW_HEIGHT = 640;
+import {useIsShort} from '../../hooks/useIsShort';
 
 /** Decoration, which gives way to the levels in a short window. */
 const DeviceHero = ({formFactor, hasCase}) => {
-  if (useWindowDimensions().height < MIN_WINDOW_HEIGHT) {
+  if (useIsShort()) {
     return null;
   }
   return (

@@ -25,7 +25,7 @@ function getContent({sessionCount, percentPerHour}, remainingMinutes) {
   return {
     title: remainingMinutes === null ? 'A full charge lasts' : 'Listening time left',
     value: formatDuration(remainingMinutes ?? getRemainingMinutes(FULL_LEVEL, percentPerHour)),
-    detail: `from your last ${sessionCount} sessions`,
+    detail: `from your last ${sessionCount}\u00A0sessions`,
   };
 }
 

@@ -1,8 +1,8 @@
 import {useDispatch, useSelector} from 'react-redux';
-import {selectMonitoringStatus} from '../../../redux/selectors/monitoring';
-import {setMonitoringEnabled} from '../../../redux/thunks/settings';
-import {useBluetoothNotice} from '../../hooks/useBluetoothNotice';
-import Banner from '../../components/Banner';
+import {selectMonitoringStatus} from '../../redux/selectors/monitoring';
+import {setMonitoringEnabled} from '../../redux/thunks/settings';
+import {useBluetoothNotice} from '../hooks/useBluetoothNotice';
+import Banner from './Banner';
 
 const PAUSE_MESSAGES = {
   stopped: 'The popup, alerts and last seen are off until you resume.',
