@@ -45,6 +45,6 @@ export function addPlaceNames(map, {pin, landmarks, onError}) {
     latestRequestId++;
     pane.replaceChildren();
   });
-  map.on('moveend', () => updateLabels().catch(onError));
+  map.on('moveend resize', () => updateLabels().catch(onError));
   return updateLabels();
 }

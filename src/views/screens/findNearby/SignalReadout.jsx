@@ -1,12 +1,14 @@
 import {StyleSheet, View} from 'react-native';
 import {CONTROL_RADIUS} from '../../../assets/dimensions';
 import {FINDER_PALETTE} from '../../../assets/palette';
-import {LIMITED_FONT_SCALE} from '../../../assets/typography';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 import {SIGNAL_HINT} from './phaseContent';
 
 const BAR_NUMBERS = [1, 2, 3, 4];
+
+// Keeps each trend on one line at 320 dp, so that the screen does not jump as the trend changes.
+const TREND_MAX_FONT_SCALE = 1.7;
 
 const TRENDS = {
   stronger: {icon: 'trending-up', label: 'Getting stronger'},
@@ -21,7 +23,7 @@ const SignalReadout = ({barCount, trend, isUncertain, color}) => {
     <>
       <View style={styles.trend}>
         <Icon name={icon} size={20} color={color} />
-        <AppText variant="heading" maxFontSizeMultiplier={LIMITED_FONT_SCALE} style={[styles.rowText, {color}]}>
+        <AppText variant="heading" maxFontSizeMultiplier={TREND_MAX_FONT_SCALE} style={[styles.rowText, {color}]}>
           {label}
         </AppText>
       </View>

@@ -7,13 +7,12 @@ import IconBadge from '../../components/IconBadge';
 import {usePalette} from '../../hooks/usePalette';
 import {useServices} from '../../hooks/useServices';
 
-const MIN_HEIGHT = 240;
 const WINDOW_HEIGHT_SHARE = 0.37;
 
 const LocationMap = ({record}) => {
   const {MapView} = useServices();
   const palette = usePalette();
-  const height = Math.max(MIN_HEIGHT, Math.round(useWindowDimensions().height * WINDOW_HEIGHT_SHARE));
+  const height = Math.round(useWindowDimensions().height * WINDOW_HEIGHT_SHARE);
   const [hasFailed, setHasFailed] = useState(false);
 
   if (hasFailed) {
@@ -31,13 +30,14 @@ const LocationMap = ({record}) => {
     );
   }
   return (
-    <View style={{height, backgroundColor: palette.outline}}>
+    <View style={[styles.map, {height, backgroundColor: palette.outline}]}>
       <MapView lat={record.lat} lon={record.lon} accuracyM={record.accuracyM} onError={() => setHasFailed(true)} />
     </View>
   );
 };
 
 const styles = StyleSheet.create({
+  map: {minHeight: 240, maxHeight: 340},
   failure: {alignItems: 'center', gap: 6, paddingHorizontal: CARD_PADDING, paddingTop: 24, paddingBottom: 8},
   failureText: {textAlign: 'center'},
 });
