@@ -1,11 +1,7 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import WidgetConfigurationApp from '../../src/views/WidgetConfigurationApp';
-
-const WINDOW_METRICS = {
-  frame: {x: 0, y: 0, width: 390, height: 844},
-  insets: {top: 24, right: 0, bottom: 16, left: 0},
-};
+import {WINDOW_METRICS} from './renderApp';
 
 export const MEDIUM_WIDGET = {widgetId: 7, size: 'm', width: 328, height: 168};
 

@@ -1,4 +1,4 @@
-// Usage: node dev/contactSheet/index.mjs [part of a sheet name]
+// Usage: npm run contact-sheet -- [part of a sheet name]
 import path from 'node:path';
 import {fileURLToPath} from 'node:url';
 import {findLayoutFaults} from './findLayoutFaults.mjs';
