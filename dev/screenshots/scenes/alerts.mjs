@@ -6,6 +6,13 @@ const openAlerts = async (scene, options) => {
 export default {
   default: scene => openAlerts(scene),
   'notifications-denied': scene => openAlerts(scene, {grants: {notifications: false}}),
+  'threshold-changed': async scene => {
+    await openAlerts(scene);
+    const slider = scene.page.getByLabel(/^Low battery level/);
+    const {width, height} = await slider.boundingBox();
+    await slider.click({position: {x: width - 1, y: height / 2}});
+    await scene.waitFor(/at 50% or below/);
+  },
   paused: async scene => {
     await openAlerts(scene);
     await scene.tap('Settings', 'Monitoring', 'Alerts');

@@ -1,3 +1,4 @@
+const MINUTE_MS = 60000;
 const CHART_LABEL = /^Battery chart/;
 const DISCONNECTED = {isConnected: false, isSilent: true};
 
@@ -24,6 +25,14 @@ async function startWithoutHistory(scene) {
   await scene.waitFor('Gym buds');
 }
 
+async function listenFor(scene, minutes) {
+  await scene.devices.fastPair.openCase();
+  await scene.advance(3000);
+  await scene.devices.fastPair.wear();
+  await scene.surroundings.setDraining(true);
+  await scene.advance(minutes * MINUTE_MS);
+}
+
 export default {
   week: scene => showSampleWeek(scene, 'apple'),
   sparse: scene => showSampleWeek(scene, 'fastPair'),
@@ -35,13 +44,22 @@ export default {
   },
   'first-day': async scene => {
     await startWithoutHistory(scene);
-    await scene.devices.fastPair.openCase();
-    await scene.advance(3000);
-    await scene.devices.fastPair.wear();
-    await scene.surroundings.setDraining(true);
-    await scene.advance(50 * 60000);
+    await listenFor(scene, 50);
     await openHistory(scene, 'fastPair');
     await scene.waitFor('Collecting data');
+  },
+  'two-days': async scene => {
+    await startWithoutHistory(scene);
+    await scene.phone.clock.set24HourFormat(false);
+    await listenFor(scene, 70);
+    await scene.devices.fastPair.closeCase();
+    await scene.phone.clock.sleep(20 * 60 * MINUTE_MS);
+    await scene.devices.fastPair.setState({left: 100, right: 100, case: 28});
+    await listenFor(scene, 110);
+    await scene.app.restartProcess();
+    await scene.waitFor('Gym buds');
+    await openHistory(scene, 'fastPair');
+    await scene.page.getByRole('img', {name: CHART_LABEL}).click({position: {x: 190, y: 40}});
   },
   empty: async scene => {
     await startWithoutHistory(scene);

@@ -13,7 +13,7 @@ import PrivacySection from './settings/PrivacySection';
 const SettingsScreen = () => {
   const isLocationGranted = useSelector(state => selectGrants(state).location);
   return (
-    <Screen title="Settings" subtitle="Monitoring, permissions and privacy">
+    <Screen title="Settings" subtitle="Permissions and privacy">
       <RowGroup>
         <MonitoringSwitch />
       </RowGroup>

@@ -1,5 +1,4 @@
 import {StyleSheet, useWindowDimensions} from 'react-native';
-import {LIMITED_FONT_SCALE} from '../../../assets/typography';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import Icon from '../../components/Icon';
@@ -14,9 +13,7 @@ const StatisticCard = ({icon, label, value, caption}) => {
       <AppText variant="bodySmall" tone="secondaryText" style={styles.label}>
         {label}
       </AppText>
-      <AppText variant="title" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
-        {value}
-      </AppText>
+      <AppText variant="title">{value}</AppText>
       <AppText variant="caption" tone="secondaryText">
         {caption}
       </AppText>
