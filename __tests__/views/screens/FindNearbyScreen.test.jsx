@@ -31,7 +31,7 @@ test.each([
 ])('shows %d dBm as %s in a live region, with %d bars and the hint', async (rssi, expectedText, expectedBarCount) => {
   await sendSignal(await openFinder(), rssi);
 
-  expect(screen.getByText(expectedText)).toHaveProp('aria-live', 'polite');
+  expect(screen.getByText(expectedText)).toHaveProp('accessibilityLiveRegion', 'polite');
   expect(screen.getByLabelText(`Signal ${expectedBarCount} of 4`)).toBeOnTheScreen();
   expect(screen.getByText('Signal is a hint, not a distance')).toBeOnTheScreen();
 });

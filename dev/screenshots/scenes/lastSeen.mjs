@@ -42,6 +42,7 @@ const showNoRecord = (deviceKey, options) => async scene => {
 
 export default {
   saved: scene => showSavedLocation(scene, LOWER_MANHATTAN),
+  // A change of color scheme reloads the map, so only the variants before the first change show the close-up.
   'close-up': async scene => {
     await showStoredRecord(scene);
     await getMapPage(scene).getByRole('button').click();
