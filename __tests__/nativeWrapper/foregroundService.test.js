@@ -68,6 +68,17 @@ describe('lifecycle', () => {
     expect((await result).message).toContain('timed out');
     expect(native.NotifeeApiModule.stopForegroundService).toHaveBeenCalledTimes(1);
   });
+
+  test('a runner that begins after the start timed out ends at once', async () => {
+    const handleTaskEnd = jest.fn();
+    native.NotifeeApiModule.displayNotification.mockResolvedValueOnce(null);
+    showService().catch(() => {});
+    await jest.advanceTimersByTimeAsync(10000);
+
+    native.runHeadlessTask('app.notifee.foreground-service-headless-task', {notification: {}}).then(handleTaskEnd);
+    await flushPromises();
+    expect(handleTaskEnd).toHaveBeenCalledTimes(1);
+  });
 });
 
 describe('service types', () => {

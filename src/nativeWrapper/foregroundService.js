@@ -8,17 +8,16 @@ export function createForegroundService({notifeeClient, permissions, appState}) 
   const enqueue = createTaskQueue();
   let handleRunnerStart = null;
   let finishRunner = null;
+  // Pending from start to stop, so a runner that begins after its start timed out ends at once.
+  let runnerResult = Promise.resolve();
   // `{title, body, hasLocationType}` while the service runs.
   let shownContent = null;
 
   // The runner is a headless task. While its promise is pending, JavaScript timers run without an Activity.
-  notifeeClient.registerServiceRunner(
-    () =>
-      new Promise(resolve => {
-        finishRunner = resolve;
-        handleRunnerStart?.();
-      }),
-  );
+  notifeeClient.registerServiceRunner(() => {
+    handleRunnerStart?.();
+    return runnerResult;
+  });
 
   // Android 14 throws if the type is added from the background without background location. A service that already
   // has the type keeps it, because it could not be added again until the app is opened.
@@ -27,7 +26,6 @@ export function createForegroundService({notifeeClient, permissions, appState}) 
 
   const stop = async () => {
     finishRunner?.();
-    finishRunner = null;
     shownContent = null;
     await notifeeClient.stopService();
   };
@@ -35,6 +33,9 @@ export function createForegroundService({notifeeClient, permissions, appState}) 
   const start = async content => {
     const runnerStart = new Promise(resolve => {
       handleRunnerStart = resolve;
+    });
+    runnerResult = new Promise(resolve => {
+      finishRunner = resolve;
     });
     await notifeeClient.displayServiceNotification(content);
     try {
