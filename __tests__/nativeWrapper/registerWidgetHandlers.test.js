@@ -6,6 +6,7 @@ const WIDGET_INFO = {widgetName: 'MediumWidget', widgetId: 4, width: 320, height
 let native;
 let runtime;
 let openConfiguration;
+let configurationRoot;
 
 beforeEach(() => {
   native = mockNativeLayer();
@@ -14,7 +15,7 @@ beforeEach(() => {
   const ConfigurationApp = jest.fn(() => null);
   require('../../src/nativeWrapper/registerWidgetHandlers').registerWidgetHandlers(runtime, ConfigurationApp);
   openConfiguration = () => {
-    renderComponent('RNWidgetConfigurationScreen', {widgetInfo: WIDGET_INFO});
+    configurationRoot = renderComponent('RNWidgetConfigurationScreen', {widgetInfo: WIDGET_INFO});
     return ConfigurationApp.mock.calls[0][0];
   };
 });
@@ -53,4 +54,17 @@ test('a cancelled configuration draws nothing', async () => {
   await openConfiguration().onFinish(false);
   expect(runtime.handleWidgetEvent).not.toHaveBeenCalled();
   expect(native.AndroidWidget.finishWidgetConfiguration).toHaveBeenCalledWith(4, 'cancel');
+});
+
+test('the result is set once when the screen finishes twice', async () => {
+  const {onFinish} = openConfiguration();
+  await Promise.all([onFinish(true), onFinish(true)]);
+  expect(native.AndroidWidget.finishWidgetConfiguration.mock.calls).toEqual([[4, 'ok']]);
+});
+
+test('no result is set when the Activity is destroyed while the widget is drawn', async () => {
+  const finishPromise = openConfiguration().onFinish(true);
+  configurationRoot.unmount();
+  await finishPromise;
+  expect(native.AndroidWidget.finishWidgetConfiguration).not.toHaveBeenCalled();
 });

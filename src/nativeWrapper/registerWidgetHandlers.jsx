@@ -1,4 +1,4 @@
-import React from 'react';
+import {useEffect, useRef} from 'react';
 import {registerWidgetConfigurationScreen, registerWidgetTaskHandler} from 'react-native-android-widget';
 import {getProviderSize} from './widgetProviders';
 
@@ -22,12 +22,24 @@ export function registerWidgetHandlers(runtime, ConfigurationApp) {
 
   const ConfigurationRoot = ({widgetInfo, setResult}) => {
     const {widgetId, widgetName, width, height} = widgetInfo;
+    // setResult finishes whichever Activity is current, and crashes the process if there is none.
+    const canSetResultRef = useRef(true);
+    useEffect(() => {
+      canSetResultRef.current = true;
+      return () => {
+        canSetResultRef.current = false;
+      };
+    }, []);
+
     const finishConfiguration = async isSaved => {
       // Android sends no update after a configuration, so the widget is drawn before the Activity finishes.
       if (isSaved) {
         await handleWidgetEvent('update', widgetInfo);
       }
-      setResult(isSaved ? 'ok' : 'cancel');
+      if (canSetResultRef.current) {
+        canSetResultRef.current = false;
+        setResult(isSaved ? 'ok' : 'cancel');
+      }
     };
     const widget = {widgetId, size: getProviderSize(widgetName), width, height};
     return <ConfigurationApp runtime={runtime} widget={widget} onFinish={finishConfiguration} />;
