@@ -79,6 +79,13 @@ describe('a device that does not exist', () => {
   });
 });
 
+test('the tabs wait until the stored data is loaded', async () => {
+  await renderApp({devices, extraServices: {keyValueStore: {getAllKeys: () => new Promise(() => {})}}});
+
+  expect(getHeading('Loading your devices')).toBeOnTheScreen();
+  expect(screen.queryByRole('tab')).toBeNull();
+});
+
 test('a failed load is not shown as a fresh install, and a retry opens the devices', async () => {
   const app = await renderApp({devices, preparePhone: phone => phone.keyValueStore.setReadFailing(true)});
   expect(getHeading("Couldn't open your data")).toBeOnTheScreen();

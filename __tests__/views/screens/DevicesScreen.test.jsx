@@ -126,6 +126,7 @@ describe('banners', () => {
     app.phone.setCallError('keyValueStore.getItem', new Error('SQLITE_IOERR'));
     await app.relaunch();
     expect(screen.getByText("Some data couldn't be read")).toBeOnTheScreen();
+    expect(screen.queryByText('No earbuds yet')).toBeNull();
 
     app.phone.setCallError('keyValueStore.getItem', null);
     await app.press('Try again');

@@ -23,6 +23,11 @@ export default {
     await scene.tap('Back', 'Add device');
     await scene.waitFor('Nothing found');
   },
+  scanFailed: async scene => {
+    await openAddDevice(scene);
+    await scene.evaluate(({phone}) => phone.setCallError('bluetooth.startDiscovery', new Error('Discovery refused')));
+    await scene.waitFor('The scan stopped early');
+  },
   bluetoothOff: scene => openAddDevice(scene, {isBluetoothEnabled: false}),
   pairing: async scene => {
     await openAddDevice(scene);

@@ -41,6 +41,19 @@ export default {
     await scene.startFresh({storedItems, grants: {bluetooth: true}});
     await scene.tap('Set up later');
   },
+  readFailed: async scene => {
+    await scene.startWithSampleWeek();
+    await scene.evaluate(({phone}) => phone.setCallError('keyValueStore.getItem', new Error('SQLITE_IOERR')));
+    await scene.app.restartProcess();
+    await scene.waitFor("Some data couldn't be read");
+  },
+  loading: async scene => {
+    await scene.startWithSampleWeek();
+    await scene.evaluate(({app}) => {
+      app.getRuntime().store.dispatch({type: 'storageStatus/updateStorageStatus', payload: {loadStatus: 'loading'}});
+    });
+    await scene.waitFor('Loading your devices');
+  },
   loadFailed: async scene => {
     await scene.startWithSampleWeek();
     await scene.phone.keyValueStore.setReadFailing(true);

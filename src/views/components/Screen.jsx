@@ -16,7 +16,7 @@ const FLOATING_ACTION_CLEARANCE = 76;
  * A fixed Header above scrolling `children`, the first of which must be opaque: it overlaps the header's gradient by
  * `overlap` dp. `hero` scrolls on the gradient above the children; `footer` and `floatingAction` stay at the bottom.
  */
-const Screen = ({title, subtitle, onBack, headerTrailing, hero, overlap = 36, footer, floatingAction, children}) => {
+const Screen = ({title, subtitle, onBack, hero, overlap = 36, footer, floatingAction, children}) => {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
@@ -39,7 +39,7 @@ const Screen = ({title, subtitle, onBack, headerTrailing, hero, overlap = 36, fo
         <Gradient colors={palette.headerGradient} start={[1, -0.1]} end={[0.85, 0.45]} />
       </View>
       <View style={sideInsets}>
-        <Header title={title} subtitle={subtitle} onBack={onBack} trailing={headerTrailing} />
+        <Header title={title} subtitle={subtitle} onBack={onBack} />
       </View>
       <ScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrollContent}>
         {hero}

@@ -2,6 +2,7 @@ import {StyleSheet} from 'react-native';
 import {shallowEqual, useSelector} from 'react-redux';
 import {selectConnectedDevices, selectDeviceIds} from '../../redux/selectors/devices';
 import {selectGrants} from '../../redux/selectors/phone';
+import {selectStorageStatus} from '../../redux/selectors/storage';
 import Button from '../components/Button';
 import DeviceArtwork from '../components/DeviceArtwork';
 import EmptyState from '../components/EmptyState';
@@ -17,8 +18,10 @@ const DevicesScreen = ({navigation}) => {
   const deviceIds = useSelector(selectDeviceIds, shallowEqual);
   const connectedCount = useSelector(state => selectConnectedDevices(state).length);
   const canAddDevice = useSelector(state => selectGrants(state).bluetooth);
+  const hasReadFailure = useSelector(state => selectStorageStatus(state).hasReadFailure);
+  const isEmpty = deviceIds.length === 0 && !hasReadFailure;
   // In a short window it would cover the button of the empty state.
-  const isAddButtonHidden = useIsShort() && deviceIds.length === 0;
+  const isAddButtonHidden = useIsShort() && isEmpty;
   const openAddDevice = () => navigation.navigate('AddDevice');
 
   const addButton = (
@@ -41,7 +44,7 @@ const DevicesScreen = ({navigation}) => {
       {deviceIds.map(deviceId => (
         <DeviceCard key={deviceId} deviceId={deviceId} />
       ))}
-      {deviceIds.length === 0 && (
+      {isEmpty && (
         <EmptyState
           illustration={<DeviceArtwork size={84} />}
           title="No earbuds yet"
