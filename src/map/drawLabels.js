@@ -1,7 +1,13 @@
 import {DomUtil} from 'leaflet';
 
 import {formatDistance} from './formatDistance';
-import {createLabelLayout, getEdgeBox, getLabelCandidates, getCoveredPlaceCandidates} from './labelLayout';
+import {
+  createLabelLayout,
+  getEdgeBox,
+  getInscribedSquare,
+  getLabelCandidates,
+  getCoveredPlaceCandidates,
+} from './labelLayout';
 
 const OBSTACLE_SELECTOR = '.pin, .accuracy-label span, .leaflet-control, #zoom-button';
 const VIEW_AREA_PER_LABEL_PX = 8500;
@@ -84,6 +90,6 @@ export function drawLabels(map, {places, pointerPlaces}) {
   const obstacles = [...document.querySelectorAll(OBSTACLE_SELECTOR)].map(element => element.getBoundingClientRect());
   const layout = createLabelLayout(viewSize, obstacles);
   drawUpTo((viewSize.x * viewSize.y) / VIEW_AREA_PER_LABEL_PX, places, place => drawPlaceLabel(map, layout, place));
-  layout.addObstacle(document.querySelector('.accuracy-circle').getBoundingClientRect());
+  layout.addObstacle(getInscribedSquare(document.querySelector('.accuracy-circle').getBoundingClientRect()));
   drawUpTo(MAX_POINTER_COUNT, pointerPlaces, place => drawPointer(map, layout, place));
 }

@@ -62,3 +62,10 @@ export function getEdgeBox(angle, size, viewSize) {
     size,
   );
 }
+
+/** Returns the largest square inside the circle that fills `box`. A small view has room for a label only beside it. */
+export function getInscribedSquare({left, top, right}) {
+  const side = (right - left) * Math.SQRT1_2;
+  const inset = (right - left - side) / 2;
+  return createBox(left + inset, top + inset, {width: side, height: side});
+}
