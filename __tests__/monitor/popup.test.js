@@ -16,6 +16,14 @@ test('the popup opens at a connect and takes the first levels in place', async (
   expect([popups.length, app.phone.overlay.getModel().device.components[0].level]).toEqual([1, 90]);
 });
 
+test('an overlay that Android keeps beyond 8 s still takes new levels', async () => {
+  const {app} = await createPopupApp();
+  await app.connect(DEVICE);
+  app.phone.clock.sleep(9000);
+  await app.broadcast(DEVICE, {left: 90, right: 80});
+  expect(app.phone.overlay.getModel().device.components[0].level).toBe(90);
+});
+
 test('a device found connected at launch opens no popup', async () => {
   const {app} = await createPopupApp({preparePhone: phone => phone.bluetooth.connect(DEVICE.macAddress)});
   expect(app.phone.overlay.getModel()).toBeNull();

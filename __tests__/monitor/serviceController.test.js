@@ -36,6 +36,15 @@ test("the notification shows the connected device's levels", async () => {
   });
 });
 
+test('the notification shows the system level once the buds have stopped advertising', async () => {
+  const app = await createAppleApp();
+  await app.connect(APPLE_DEVICE);
+  await app.broadcast(APPLE_DEVICE, {left: 80, right: 70});
+  await app.advance(60 * 60000);
+  await app.reportSystemLevel(APPLE_DEVICE, 50);
+  expect(app.phone.foregroundService.getNotification().body).toBe('Phone reports 50%');
+});
+
 test('Stop lasts across a reboot', async () => {
   const app = await createAppleApp();
   await app.phone.foregroundService.pressStop();

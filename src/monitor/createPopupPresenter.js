@@ -29,7 +29,8 @@ export function createPopupPresenter({services, dispatch, getState, getMonotonic
     }
     const {isOverlay, endTime} = popup;
     const remainingMs = endTime - getMonotonicTime();
-    popup = model.device !== null && remainingMs > 0 ? {...popup, model} : null;
+    // The overlay reports its own end, which Android's accessibility timeout can delay.
+    popup = model.device !== null && (isOverlay || remainingMs > 0) ? {...popup, model} : null;
     if (isOverlay) {
       dispatch(callService('popup', ({overlay}) => (popup ? overlay.update(model) : overlay.hide())));
     } else if (popup) {

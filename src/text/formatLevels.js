@@ -4,6 +4,8 @@ export const COMPONENT_LABELS = {left: 'Left', right: 'Right', case: 'Case', sin
 
 export const formatLevel = level => (level === null ? '—' : `${level}%`);
 
+export const formatPhoneReportedLevel = level => `Phone reports ${formatLevel(level)}`;
+
 export const formatEstimate = remainingMinutes => `About ${formatDuration(remainingMinutes)} left`;
 
 /** The caption of a tile: 'updated just now', 'stale, 2 h ago', 'was 60%, 40 min ago' or 'no reading yet'. */

@@ -1,4 +1,4 @@
-import {COMPONENT_LABELS, describeComponent, formatLevel} from './formatLevels';
+import {COMPONENT_LABELS, describeComponent, formatLevel, formatPhoneReportedLevel} from './formatLevels';
 
 const WAITING_TEXT = 'Waiting for the first reading';
 
@@ -27,7 +27,10 @@ const ALERT_TEXTS = {
 export const getAlertText = ({kind, componentKeys}, name, battery) => ALERT_TEXTS[kind](name, componentKeys, battery);
 
 /** 'Left 80% · Right 75% · Case 40% charging' for a DeviceSummary. */
-export function describeLevels({components}) {
+export function describeLevels({components, phoneReportedLevel}) {
+  if (phoneReportedLevel !== null) {
+    return formatPhoneReportedLevel(phoneReportedLevel);
+  }
   const knownComponents = components.filter(component => component.level !== null);
   return knownComponents.length > 0 ? knownComponents.map(describeComponent).join(' · ') : WAITING_TEXT;
 }

@@ -53,6 +53,7 @@ function createSummary(device, battery, clock, phoneReportedLevel, remainingMinu
     hasReading,
     isStale,
     isConnected: device.connected,
+    phoneReportedLevel: phoneReportedLevel?.isStale === false ? phoneReportedLevel.level : null,
     receivedAt,
     readingTimeText: hasReading ? formatReadingTime(receivedAt, clock) : null,
     estimateText: hasFreshLevel && remainingMinutes !== null ? formatEstimate(remainingMinutes) : null,
