@@ -1,7 +1,6 @@
 import {useSelector} from 'react-redux';
 import {selectIsReadingOverdue} from '../../redux/selectors/battery';
 import {selectDevice} from '../../redux/selectors/devices';
-import {FORM_FACTOR_LABELS, getModelName} from '../../text/labels';
 import Banner from '../components/Banner';
 import Screen from '../components/Screen';
 import {useBluetoothNotice} from '../hooks/useBluetoothNotice';
@@ -9,18 +8,19 @@ import ActionGrid from './deviceDetail/ActionGrid';
 import DeviceHero from './deviceDetail/DeviceHero';
 import EstimateCard from './deviceDetail/EstimateCard';
 import LevelsCard from './deviceDetail/LevelsCard';
+import {getModelLabels} from './devices/getModelLabels';
 
 const DeviceDetailScreen = ({navigation, route}) => {
   const {deviceId} = route.params;
   const device = useSelector(state => selectDevice(state, deviceId));
   const isReadingOverdue = useSelector(state => selectIsReadingOverdue(state, deviceId));
   const bluetoothNotice = useBluetoothNotice();
-  const modelName = getModelName(device) ?? FORM_FACTOR_LABELS[device.formFactor];
+  const [modelLabel] = getModelLabels(device);
 
   return (
     <Screen
       title={device.displayName}
-      subtitle={`${modelName} · ${device.connected ? 'Connected' : 'Disconnected'}`}
+      subtitle={`${modelLabel} · ${device.connected ? 'Connected' : 'Disconnected'}`}
       onBack={navigation.goBack}
       hero={<DeviceHero formFactor={device.formFactor} hasCase={device.capabilities.caseFull} />}
     >

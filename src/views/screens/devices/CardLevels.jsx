@@ -4,7 +4,7 @@ import BatteryRing from '../../components/BatteryRing';
 import LevelText from '../../components/LevelText';
 import {useIsNarrow} from '../../hooks/useIsNarrow';
 
-const MIN_INLINE_WINDOW_WIDTH = 360;
+const MIN_INLINE_WINDOW_WIDTH = 380;
 
 const CardLevels = ({components, formFactor}) => {
   const isStacked = useIsNarrow(MIN_INLINE_WINDOW_WIDTH) && components.length > 1;

@@ -7,7 +7,6 @@ import {selectDevice} from '../../../redux/selectors/devices';
 import {selectDrainRate} from '../../../redux/selectors/history';
 import {selectLastSeen} from '../../../redux/selectors/lastSeen';
 import {selectClock} from '../../../redux/selectors/phone';
-import {FORM_FACTOR_LABELS, getModelName} from '../../../text/labels';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import Chip from '../../components/Chip';
@@ -16,6 +15,7 @@ import {useIsNarrow} from '../../hooks/useIsNarrow';
 import CardLevels from './CardLevels';
 import CardStatus from './CardStatus';
 import {getAgeText, getStatusLines} from './cardText';
+import {getModelLabels} from './getModelLabels';
 
 const MIN_COMPACT_WINDOW_WIDTH = 360;
 
@@ -29,7 +29,7 @@ const DeviceCard = ({deviceId}) => {
   const clock = useSelector(selectClock);
   const isCompact = !useIsNarrow(MIN_COMPACT_WINDOW_WIDTH) && summary.components.length === 1;
 
-  const modelClass = [getModelName(device), FORM_FACTOR_LABELS[device.formFactor]].filter(Boolean).join(' · ');
+  const modelClass = getModelLabels(device).join(' · ');
   const connectionLabel = device.connected ? 'Connected' : 'Disconnected';
   const statusLines = getStatusLines({summary, phoneReportedLevel, isCollectingData, lastSeen, clock});
   const ageText = getAgeText(summary, clock);
