@@ -12,7 +12,7 @@ test('a reading appears before the store clock advances', async () => {
   await app.advance(50000);
   await app.reportSystemLevel(HEADPHONES_DEVICE, 70);
   expect(app.select(selectHistoryData, HEADPHONES_DEVICE.id).series).toMatchObject([
-    {key: 'single', points: [{level: 70}]},
+    {key: 'single', segments: [[{level: 70}]]},
   ]);
 });
 

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {downsamplePoints} from '../../../src/rules/history/downsample';
+import {downsampleItems} from '../../../src/rules/history/downsample';
 
 const BUCKET_MS = 10;
 
@@ -7,7 +7,10 @@ const assertForPoints = assertResult =>
   fc.assert(
     fc.property(fc.array(fc.integer({min: 0, max: 100}), {minLength: 1, maxLength: 200, size: 'max'}), levels => {
       const points = levels.map((level, time) => ({time, level}));
-      assertResult(points, downsamplePoints(points, BUCKET_MS));
+      assertResult(
+        points,
+        downsampleItems(points, point => point.level, BUCKET_MS),
+      );
     }),
     {seed: 1},
   );

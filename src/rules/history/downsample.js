@@ -1,29 +1,24 @@
-function splitIntoBuckets(points, bucketMs) {
+/**
+ * Keeps the first and last of `items`, which ascend by `time`, and those with the lowest and highest `getLevel(item)`
+ * of every `bucketMs`.
+ */
+export function downsampleItems(items, getLevel, bucketMs) {
   const buckets = [];
-  let previousBucketIndex = null;
-  points.forEach(point => {
-    const bucketIndex = Math.floor(point.time / bucketMs);
-    if (bucketIndex !== previousBucketIndex) {
-      buckets.push([]);
-      previousBucketIndex = bucketIndex;
+  let bucket = null;
+  items.forEach(item => {
+    const level = getLevel(item);
+    if (bucket === null || item.time >= bucket.end) {
+      const end = (Math.floor(item.time / bucketMs) + 1) * bucketMs;
+      bucket = {end, lowestItem: item, lowestLevel: level, highestItem: item, highestLevel: level};
+      buckets.push(bucket);
+    } else if (level < bucket.lowestLevel) {
+      bucket.lowestItem = item;
+      bucket.lowestLevel = level;
+    } else if (level > bucket.highestLevel) {
+      bucket.highestItem = item;
+      bucket.highestLevel = level;
     }
-    buckets[buckets.length - 1].push(point);
   });
-  return buckets;
-}
-
-export const findLowestPoint = points =>
-  points.reduce((lowest, point) => (point.level < lowest.level ? point : lowest));
-
-export const findHighestPoint = points =>
-  points.reduce((highest, point) => (point.level > highest.level ? point : highest));
-
-/** Keeps the first and last of the ascending `points`, and the lowest and highest level of every `bucketMs`. */
-export function downsamplePoints(points, bucketMs) {
-  const extremes = splitIntoBuckets(points, bucketMs).flatMap(bucket => [
-    findLowestPoint(bucket),
-    findHighestPoint(bucket),
-  ]);
-  const keptPoints = new Set([points[0], ...extremes, points[points.length - 1]]);
-  return [...keptPoints].sort((first, second) => first.time - second.time);
+  const extremes = buckets.flatMap(({lowestItem, highestItem}) => [lowestItem, highestItem]);
+  return [...new Set([items[0], ...extremes, items.at(-1)])].sort((first, second) => first.time - second.time);
 }

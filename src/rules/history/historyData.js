@@ -38,7 +38,7 @@ export function getHistoryData({readings, sessions, hasSplitBattery, clockTime})
     days: days.map(day => ({...day, listeningMs: getListeningMs(periods, day)})),
     chartDays,
     series: COMPONENT_KEYS.map(key => createSeries(key, {timedReadings, periods, bucketMs})).filter(
-      ({points}) => points.length > 0,
+      ({segments}) => segments.length > 0,
     ),
     lastFullChargeTime: timedReadings.findLast(({reading}) => isFullCharge(reading, hasSplitBattery))?.time ?? null,
   };

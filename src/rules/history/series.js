@@ -1,5 +1,5 @@
 import {MINUTE_MS} from '../time';
-import {downsamplePoints} from './downsample';
+import {downsampleItems} from './downsample';
 
 const MAX_SILENCE_MS = 30 * MINUTE_MS;
 // A session is stamped a moment after the reading that starts it.
@@ -8,35 +8,40 @@ const SESSION_START_TOLERANCE_MS = MINUTE_MS;
 const LEVEL_VALIDITY_MS = 5 * MINUTE_MS;
 
 // Android reports a system level only when it changes, so silence inside a session is no gap.
-const isContinuous = (previousPoint, point, periods) =>
-  point.time - previousPoint.time <= MAX_SILENCE_MS ||
-  (point.source === 'system' &&
-    periods.some(({start, end}) => start - SESSION_START_TOLERANCE_MS <= previousPoint.time && point.time <= end));
+const isWithinSession = (previous, next, periods) =>
+  next.reading.source === 'system' &&
+  periods.some(({start, end}) => start - SESSION_START_TOLERANCE_MS <= previous.time && next.time <= end);
 
-function splitAtGaps(points, periods) {
-  const segments = [];
-  points.forEach((point, index) => {
-    if (index === 0 || !isContinuous(points[index - 1], point, periods)) {
-      segments.push([]);
+function splitAtGaps(timedReadings, periods) {
+  const runs = [];
+  let startIndex = 0;
+  timedReadings.forEach((current, index) => {
+    const next = timedReadings[index + 1];
+    if (!next || (next.time - current.time > MAX_SILENCE_MS && !isWithinSession(current, next, periods))) {
+      runs.push(timedReadings.slice(startIndex, index + 1));
+      startIndex = index + 1;
     }
-    segments[segments.length - 1].push(point);
   });
-  return segments;
+  return runs;
 }
 
 /**
- * The levels of component `key` in the ascending `timedReadings` (`{time, reading}`). `points` has every
- * `{time, level, source}`; `segments` has the downsampled runs of points between the gaps.
+ * The levels of component `key` in the ascending `timedReadings` (`{time, reading}`). The result's `timedReadings` are
+ * those that have such a level, and its `segments` are the downsampled runs of `{time, level}` between the gaps.
  */
 export function createSeries(key, {timedReadings, periods, bucketMs}) {
-  const points = timedReadings
-    .filter(({reading}) => reading[key] !== null)
-    .map(({time, reading}) => ({time, level: reading[key], source: reading.source}));
-  return {key, points, segments: splitAtGaps(points, periods).map(segment => downsamplePoints(segment, bucketMs))};
+  const getLevel = timedReading => timedReading.reading[key];
+  const knownReadings = timedReadings.filter(({reading}) => reading[key] !== null);
+  const segments = splitAtGaps(knownReadings, periods).map(run =>
+    downsampleItems(run, getLevel, bucketMs).map(item => ({time: item.time, level: getLevel(item)})),
+  );
+  return {key, timedReadings: knownReadings, segments};
 }
 
+export const getLatestLevel = series => series.segments.at(-1).at(-1).level;
+
 /** The level of `series` at `time`, or null if none was received then. */
-export function getLevelAt(series, time) {
-  const point = series.points.findLast(candidate => candidate.time <= time);
-  return point && time - point.time <= LEVEL_VALIDITY_MS ? point.level : null;
+export function getLevelAt({key, timedReadings}, time) {
+  const previous = timedReadings.findLast(timedReading => timedReading.time <= time);
+  return previous && time - previous.time <= LEVEL_VALIDITY_MS ? previous.reading[key] : null;
 }

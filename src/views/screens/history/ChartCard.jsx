@@ -2,7 +2,7 @@ import {useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {selectClock} from '../../../redux/selectors/phone';
-import {getLevelAt} from '../../../rules/history/series';
+import {getLatestLevel, getLevelAt} from '../../../rules/history/series';
 import {formatLevel} from '../../../text/formatLevels';
 import {formatDayAndTime} from '../../../text/formatTime';
 import AppText from '../../components/AppText';
@@ -33,7 +33,7 @@ const ChartCard = ({history, hasSplitBattery}) => {
       })),
     [history.series, hasSplitBattery, palette, hiddenKeys],
   );
-  const getLevel = item => (selectedTime === null ? item.points.at(-1).level : getLevelAt(item, selectedTime));
+  const getLevel = item => (selectedTime === null ? getLatestLevel(item) : getLevelAt(item, selectedTime));
   const timeText =
     selectedTime === null ? 'Last known' : formatDayAndTime(selectedTime, {...clock, time: history.time});
   const isSingleLevel = series.length === 1 && !hasSplitBattery;

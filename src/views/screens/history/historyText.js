@@ -1,5 +1,4 @@
 import moment from 'moment';
-import {findHighestPoint, findLowestPoint} from '../../../rules/history/downsample';
 import {HISTORY_DAY_COUNT, HOUR_MS, MINUTE_MS} from '../../../rules/time';
 import {COMPONENT_LABELS, formatLevel} from '../../../text/formatLevels';
 import {formatDuration} from '../../../text/formatTime';
@@ -23,10 +22,9 @@ export function formatBarDuration(durationMs) {
 export const describeListeningDay = day =>
   `${moment(day.start).format('dddd')}: ${formatDuration(day.listeningMs / MINUTE_MS)}`;
 
-function describeSeries({label, points}) {
-  const [lowest, highest, latest] = [findLowestPoint(points), findHighestPoint(points), points.at(-1)].map(point =>
-    formatLevel(point.level),
-  );
+function describeSeries({label, segments}) {
+  const levels = segments.flat().map(point => point.level);
+  const [lowest, highest, latest] = [Math.min(...levels), Math.max(...levels), levels.at(-1)].map(formatLevel);
   return `${label}: lowest ${lowest}, highest ${highest}, latest ${latest}.`;
 }
 
