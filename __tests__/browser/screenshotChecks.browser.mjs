@@ -3,7 +3,7 @@ import {test} from 'node:test';
 import {createDriver} from '../../dev/browser/createDriver.mjs';
 import {captureVariant} from '../../dev/screenshots/captureVariant.mjs';
 import {DEFAULT_VARIANT} from '../../dev/screenshots/variants.mjs';
-import {openPreviewPage} from './support/previewTest.mjs';
+import {openPreviewPage, testWithSampleWeek} from './support/previewTest.mjs';
 
 const CASES = [
   ['valid content', '<button style="width: 90px; height: 48px">Save</button>', []],
@@ -56,4 +56,13 @@ test('the screenshot checks', async context => {
 
     assert.match(takeProblems().join(), /^console\.warning: Injected/);
   });
+});
+
+testWithSampleWeek("the screenshot checks cover the app's active screen only", async ({page, driver}) => {
+  await driver.tap('Gym buds');
+  await page.addStyleTag({content: '#root * {color: #ddd !important}'});
+  const findingsText = (await captureVariant(page, driver, DEFAULT_VARIANT)).findings.join();
+
+  assert.match(findingsText, /Contrast is [\d.]+:1 for "Find Nearby"/);
+  assert.doesNotMatch(findingsText, /Commute buds/);
 });

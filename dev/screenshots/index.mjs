@@ -12,7 +12,7 @@ const {values: options, positionals: nameFilters} = parseArgs({
     layouts: {type: 'string', default: 'regular,small,large-text'},
     schemes: {type: 'string', default: 'light,dark'},
     'pixel-ratio': {type: 'string', default: '1'},
-    workers: {type: 'string', default: '2'},
+    workers: {type: 'string', default: '3'},
   },
 });
 
