@@ -41,6 +41,30 @@ describe('low battery', () => {
     expect(getAlerts()).toHaveLength(alertCount);
   });
 
+  test('names the bud although the system level arrives first', async () => {
+    const {app, getAlerts} = await createAlertApp(FAST_PAIR_DEVICE, 'lowBattery');
+    await app.reportSystemLevel(FAST_PAIR_DEVICE, 12);
+    await app.broadcast(FAST_PAIR_DEVICE, {left: 12, right: 45, seconds: 20});
+    expect(getAlerts()).toMatchObject([{title: 'Commute buds: left earbud low'}]);
+  });
+
+  test('uses the system level 15 s after a connect that brings no frame', async () => {
+    const {app, getAlerts} = await createAlertApp(FAST_PAIR_DEVICE, 'lowBattery');
+    await app.reportSystemLevel(FAST_PAIR_DEVICE, 12);
+    await app.advance(15000);
+    expect(getAlerts()).toMatchObject([{title: 'Commute buds: battery low'}]);
+  });
+
+  test('a level from before a reconnect gives no second alert', async () => {
+    const {app, getAlerts} = await createAlertApp(HEADPHONES_DEVICE, 'lowBattery');
+    await reportLevels(app, [15]);
+    await app.disconnect(HEADPHONES_DEVICE);
+    await app.advance(60000);
+    await app.connect(HEADPHONES_DEVICE);
+    await app.advance(60000);
+    expect(getAlerts()).toHaveLength(1);
+  });
+
   test('a charging bud gives no alert', async () => {
     const {app, getAlerts} = await createAlertApp(FAST_PAIR_DEVICE, 'lowBattery');
     await app.broadcast(FAST_PAIR_DEVICE, {left: 80, right: 10, rightPosition: 'case'});

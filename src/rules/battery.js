@@ -106,6 +106,8 @@ export function getNewestReceivedAt(components) {
   return times.length > 0 ? Math.max(...times) : null;
 }
 
+export const hasLevelSince = (battery, time) => COMPONENT_KEYS.some(key => battery[key].receivedAt >= time);
+
 /** The component as it is shown at `time`. */
 export function getComponentState({level, lastKnownLevel, isCharging, receivedAt}, time) {
   const isStale = receivedAt !== null && time - receivedAt > STALE_AGE_MS;
