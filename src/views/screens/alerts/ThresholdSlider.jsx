@@ -46,7 +46,8 @@ const ThresholdSlider = ({threshold, isDisabled, onChange}) => {
         </AppText>
       </View>
       <Slider
-        aria-label={`Low battery level, ${thresholdText}`}
+        // Slider passes its props to a native component, which does not translate aria-label.
+        accessibilityLabel={`Low battery level, ${thresholdText}`}
         value={threshold}
         minimumValue={MIN_LOW_THRESHOLD}
         maximumValue={MAX_LOW_THRESHOLD}
