@@ -19,7 +19,7 @@ module.exports = {
   modulePathIgnorePatterns: ['<rootDir>/build/'],
   transform: {'\\.jsx?$': 'babel-jest'},
   transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGE_PREFIXES.join('|')})`],
-  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFiles: ['react-native-gesture-handler/jestSetup', './__tests__/support/omitLibraryWarning.js'],
   // The first screen test of a run without a cache transpiles React Native.
   testTimeout: 120000,
 };

@@ -9,7 +9,12 @@ import {startDiscovery} from '../../src/redux/slices/discovery';
 import {startFinder} from '../../src/redux/slices/finder';
 import {removeDevice} from '../../src/redux/thunks/devices';
 import {pairDevice} from '../../src/redux/thunks/pairing';
-import {enableBluetooth, openPermissionSettings, requestPermission} from '../../src/redux/thunks/phone';
+import {
+  enableBluetooth,
+  openBluetoothSettings,
+  openPermissionSettings,
+  requestPermission,
+} from '../../src/redux/thunks/phone';
 import {choosePhoto} from '../../src/redux/thunks/photo';
 import {setMonitoringEnabled} from '../../src/redux/thunks/settings';
 import {pinWidget} from '../../src/redux/thunks/widgets';
@@ -49,6 +54,7 @@ async function useEveryFeature(app) {
     requestPermission('location'),
     openPermissionSettings('location'),
     enableBluetooth(),
+    openBluetoothSettings(),
     choosePhoto({width: 3, height: 2}),
     choosePhoto({width: 3, height: 2}),
     pinWidget('m'),

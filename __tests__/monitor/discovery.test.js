@@ -56,7 +56,7 @@ test('discovery is cancelled before pairing', async () => {
   app.phone.bluetooth.setPairingHandler(() => (app.phone.bluetooth.isDiscovering() ? 'failed' : 'paired'));
   expect(await app.dispatch(pairDevice(app.select(selectDiscoveryResults)[1]))).toMatchObject({
     outcome: 'paired',
-    bondedDevice: {isBonded: true, uuidProtocol: 'apple'},
+    bondedDevice: {isBonded: true, uuidProtocol: 'apple', formFactor: 'earbuds'},
   });
 });
 

@@ -1,5 +1,9 @@
 import {dropSource} from '../../src/redux/actions';
-import {selectDeviceSummary, selectIsReadingOverdue, selectPhoneReportedLevel} from '../../src/redux/selectors/battery';
+import {
+  selectDeviceSummary,
+  selectIsReadingOverdue,
+  selectPhoneReportedComponent,
+} from '../../src/redux/selectors/battery';
 import {selectDevice} from '../../src/redux/selectors/devices';
 import {selectReadings} from '../../src/redux/selectors/history';
 import {HOUR_MS, MINUTE_MS} from '../../src/rules/time';
@@ -94,9 +98,9 @@ test('the system level stands in once a split device has not advertised for 5 mi
   const app = await createConnectedApp(FAST_PAIR_DEVICE);
   await app.broadcast(FAST_PAIR_DEVICE, WORN);
   await app.reportSystemLevel(FAST_PAIR_DEVICE, 60);
-  expect(app.select(selectPhoneReportedLevel, FAST_PAIR_DEVICE.id)).toBeNull();
+  expect(app.select(selectPhoneReportedComponent, FAST_PAIR_DEVICE.id)).toBeNull();
   await app.advance(6 * MINUTE_MS);
-  expect(app.select(selectPhoneReportedLevel, FAST_PAIR_DEVICE.id).level).toBe(60);
+  expect(app.select(selectPhoneReportedComponent, FAST_PAIR_DEVICE.id).level).toBe(60);
 });
 
 test('polling an unchanged system level does not displace the 5 min advertisement readings', async () => {

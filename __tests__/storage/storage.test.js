@@ -1,5 +1,6 @@
 import {createSampleItems} from '../../dev/sampleData/createSampleItems';
 import {DEFAULT_START_TIME} from '../../dev/fakes/virtualClock';
+import {createRuntime} from '../../src/createRuntime';
 import {selectDevice, selectDevices} from '../../src/redux/selectors/devices';
 import {selectReadings, selectSessions} from '../../src/redux/selectors/history';
 import {selectStorageStatus} from '../../src/redux/selectors/storage';
@@ -105,6 +106,17 @@ describe('reading', () => {
       2,
       true,
     ]);
+  });
+
+  test('an unreadable device is reported before the first screen', async () => {
+    const app = await createAppWithReadings([90]);
+    app.phone.killProcess();
+    app.phone.setCallError('keyValueStore.getItem', new Error('Injected'));
+    const {store, start} = createRuntime(app.phone.services);
+    const statuses = [];
+    store.subscribe(() => statuses.push(selectStorageStatus(store.getState())));
+    await start();
+    expect(statuses.find(status => status.loadStatus === 'ready').hasReadFailure).toBe(true);
   });
 
   test('a key that becomes readable is merged with the readings taken meanwhile', async () => {

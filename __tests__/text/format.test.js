@@ -1,5 +1,5 @@
 import {HOUR_MS, MINUTE_MS} from '../../src/rules/time';
-import {describeBudStates, formatComponentCaption} from '../../src/text/formatLevels';
+import {describeBudStates, formatComponentCaption, formatEstimate} from '../../src/text/formatLevels';
 import {formatAge, formatDayAndTime, formatDuration} from '../../src/text/formatTime';
 
 const TIME = new Date(2027, 0, 13, 9, 41).getTime();
@@ -29,6 +29,14 @@ test.each([
   [new Date(2027, 0, 3, 7, 15), true, '3 Jan, 07:15'],
 ])('%s with is24HourFormat %s is "%s"', (date, is24HourFormat, text) => {
   expect(formatDayAndTime(date.toISOString(), {time: TIME, is24HourFormat})).toBe(text);
+});
+
+test.each([
+  [27, 'About 27 min left'],
+  [187, 'About 3 h 5 min left'],
+  [841, 'About 14 h left'],
+])('an estimate of %i minutes is "%s"', (minutes, text) => {
+  expect(formatEstimate(minutes)).toBe(text);
 });
 
 test('an unknown level keeps its last value in the caption', () => {

@@ -14,7 +14,7 @@ export const WIDGET_COLORS = [
 const createBounds = (width, height) => ({width, height});
 
 /** In dp. `smallest` is the provider's minimum; the others are cells of common launcher grids. */
-export const WIDGET_BOUNDS = {
+const WIDGET_BOUNDS = {
   s: {
     smallest: createBounds(110, 110),
     typical: DEFAULT_WIDGET_BOUNDS.s,

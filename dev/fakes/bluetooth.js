@@ -68,6 +68,7 @@ export const createFakeBluetooth = ({clock, reportEffect, permissions}) => {
         // The call resolves when the prompt appears, not when the user answers it.
         Promise.resolve(handleEnableRequest()).then(isAccepted => isAccepted && setEnabled(true));
       },
+      openSettings: () => reportEffect('bluetoothSettingsOpened'),
       getBondedDevices: () => {
         permissions.assertGranted('bluetooth');
         return adapter.getValue() ? [...bondedDevices.values()] : [];

@@ -1,7 +1,7 @@
 import {createEmitter} from './emitter';
 
 export const DISCOVERY_DURATION_MS = 12000;
-export const DISCOVERY_RESULT_DELAY_MS = 1000;
+const DISCOVERY_RESULT_DELAY_MS = 1000;
 
 export const createFakeDiscovery = ({clock, getNearbyDevices}) => {
   const results = createEmitter();

@@ -1,4 +1,4 @@
-export const FIX_DELAY_MS = 1000;
+const FIX_DELAY_MS = 1000;
 
 export const createFakeLocation = ({clock, reportEffect, permissions}) => {
   let currentFix = null;

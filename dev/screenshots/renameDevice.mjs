@@ -1,4 +1,4 @@
-export const LONG_NAME = 'Alexandria’s <b>&"noise"</b> سماعات 🎧🎧';
+export const LONG_NAME = 'Long-running <b>&"noise"</b> سماعات 🎧🎧';
 
 /** Renames the saved device `key` through Device Settings and returns to Device Detail. */
 export async function renameDevice(scene, key, name) {

@@ -9,7 +9,7 @@ const CONNECT_AFTER_PAIRING_MS = 500;
 
 const WORN = {leftPosition: 'ear', rightPosition: 'ear'};
 
-export const INITIAL_DEVICE_STATES = {
+const INITIAL_DEVICE_STATES = {
   apple: {isBonded: true, isConnected: true, left: 86, right: 74, case: 63, ...WORN},
   fastPair: {isBonded: true, left: 80, right: 75, case: 40},
   headphones: {isBonded: true, isConnected: true, single: 70, ...WORN},

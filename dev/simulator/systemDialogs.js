@@ -57,6 +57,8 @@ export const createSystemDialogs = ({phone, app, launcher, notifyChange}) => {
 
   const effectHandlers = {
     settingsOpened: ({name}) => app.runInExternalActivity(() => showPermissionSettings(name)),
+    bluetoothSettingsOpened: () =>
+      app.runInExternalActivity(() => showDialog('Bluetooth', 'Android settings', {'Back to Earmark': null})),
     urlOpened: ({url}) => app.runInExternalActivity(() => showDialog('Maps', url, {'Back to Earmark': null})),
     widgetPinRequested: async ({size, isAccepted}) => {
       if (isAccepted && (await showDialog('Earmark widget', null, {'Add to home screen': true, Cancel: false}))) {

@@ -2,7 +2,7 @@ import {getPopulationRadius} from './tileFormat.mjs';
 
 // Divides the size of a square, so that the pattern continues across squares.
 const DOTS_PER_SIDE = 40;
-const MAX_DOT_RADIUS_SHARE = 0.36;
+const MAX_DOT_RADIUS_SHARE = 0.25;
 
 // A smaller place would be a stray dot.
 const MIN_RADIUS_DOTS = 1.4;

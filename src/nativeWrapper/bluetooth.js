@@ -30,7 +30,7 @@ const convertDiscoveryResult = ({macAddress, name, deviceClass, rssi}) => ({
 });
 
 export function createBluetooth(bleManager) {
-  const {EarmarkBluetooth} = NativeModules;
+  const {EarmarkBluetooth, EarmarkSystemSettings} = NativeModules;
   const connectionListeners = createListenerSet();
   const enqueue = createTaskQueue();
 
@@ -61,6 +61,7 @@ export function createBluetooth(bleManager) {
       return () => subscription.remove();
     },
     requestEnable: () => EarmarkBluetooth.requestEnable(),
+    openSettings: () => EarmarkSystemSettings.openBluetoothSettings(),
     getBondedDevices: async () => (await EarmarkBluetooth.getBondedDevices()).map(convertBondedDevice),
     // Queued with the events, so that a slow query cannot overwrite a newer event in the caller.
     getConnectedAddresses: () => enqueue(getConnectedAddresses),

@@ -6,7 +6,10 @@ export const formatLevel = level => (level === null ? '—' : `${level}%`);
 
 export const formatPhoneReportedLevel = level => `Phone reports ${formatLevel(level)}`;
 
-export const formatEstimate = remainingMinutes => `About ${formatDuration(remainingMinutes)} left`;
+/** From an hour up the time is rounded to 5 min, since '14 h 1 min' claims more than an estimate knows. */
+export const formatEstimatedDuration = minutes => formatDuration(minutes < 60 ? minutes : 5 * Math.round(minutes / 5));
+
+export const formatEstimate = remainingMinutes => `About ${formatEstimatedDuration(remainingMinutes)} left`;
 
 /** The caption of a tile: 'updated just now', 'stale, 2 h ago', 'was 60%, 40 min ago' or 'no reading yet'. */
 export function formatComponentCaption({level, lastKnownLevel, isStale, receivedAt}, time) {

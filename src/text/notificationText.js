@@ -45,6 +45,6 @@ export function getServiceText(summaries) {
   }
   return {
     title: `${summaries.length} devices connected`,
-    body: summaries.map(summary => `${summary.name}: ${describeLevels(summary)}`).join('; '),
+    body: summaries.map(summary => `${summary.name}: ${describeLevels(summary)}`).join('\n'),
   };
 }

@@ -2,7 +2,7 @@ import {randomBytes} from 'node:crypto';
 
 export const ANDROID_API_LEVEL = 36;
 export const DOCUMENT_DIRECTORY = '/data/user/0/app.earmark/files';
-export const NOTIFEE_SERVICE_TASK_KEY = 'app.notifee.foreground-service-headless-task';
+const NOTIFEE_SERVICE_TASK_KEY = 'app.notifee.foreground-service-headless-task';
 
 const WINDOW_METRICS = {frame: {x: 0, y: 0, width: 390, height: 844}, insets: {top: 24, right: 0, bottom: 24, left: 0}};
 

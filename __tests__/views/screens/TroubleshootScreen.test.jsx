@@ -49,6 +49,14 @@ test('the Bluetooth fix turns Bluetooth on', async () => {
   expect(screen.getByLabelText('Bluetooth, passed: On')).toBeOnTheScreen();
 });
 
+test('the connection fix opens the Bluetooth settings', async () => {
+  const app = await openTroubleshoot(APPLE_DEVICE);
+  const openings = app.phone.recordEffects('bluetoothSettingsOpened');
+  await app.disconnect(APPLE_DEVICE);
+  await app.press('Bluetooth settings');
+  expect(openings).toHaveLength(1);
+});
+
 test('the monitoring fix resumes monitoring', async () => {
   const app = await openTroubleshoot(APPLE_DEVICE, {appSettings: {isMonitoringEnabled: false}});
   await app.press('Resume monitoring');

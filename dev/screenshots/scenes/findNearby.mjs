@@ -47,7 +47,7 @@ export default {
   'long-name': async scene => {
     await scene.startWithSampleWeek();
     await scene.evaluate(({app}) => {
-      const changes = {displayName: 'Wolfgang\'s noise-cancelling <b>&"buds" 2'};
+      const changes = {displayName: 'My running noise-cancelling <b>&"buds" 2'};
       app.getRuntime().store.dispatch({type: 'devices/updateDevice', payload: {deviceId: 'sample-apple', changes}});
     });
     await scene.openDevice('apple', 'find');

@@ -16,7 +16,7 @@ export const FIRST_READING_TIMEOUT_MS = MINUTE_MS;
 export const selectBattery = (state, deviceId) => state.batteries.current[deviceId] ?? EMPTY_BATTERY;
 
 /** The "Phone reports 70%" component of a split device whose advertisements have stopped, or null. */
-export const selectPhoneReportedLevel = createSelector(
+export const selectPhoneReportedComponent = createSelector(
   [selectDevice, selectBattery, selectClock],
   (device, battery, {time}) =>
     device?.capabilities.splitBattery && isSystemLevelActive(battery, time)
@@ -34,7 +34,7 @@ export function selectRemainingMinutes(state, deviceId) {
 const formatReadingTime = (receivedAt, clock) =>
   formatShortTime(receivedAt, {...clock, time: Math.max(clock.time, receivedAt)});
 
-function createSummary(device, battery, clock, phoneReportedLevel, remainingMinutes) {
+function createSummary(device, battery, clock, phoneComponent, remainingMinutes) {
   const components = getComponentKeys(device).map(key => ({
     key,
     label: COMPONENT_LABELS[key],
@@ -43,7 +43,8 @@ function createSummary(device, battery, clock, phoneReportedLevel, remainingMinu
   const receivedAt = getNewestReceivedAt(components);
   const hasReading = receivedAt !== null;
   const isStale = hasReading && components.every(component => component.receivedAt === null || component.isStale);
-  const hasFreshLevel = (hasReading && !isStale) || phoneReportedLevel?.isStale === false;
+  const phoneReportedLevel = phoneComponent?.isStale === false ? phoneComponent.level : null;
+  const hasFreshLevel = (hasReading && !isStale) || phoneReportedLevel !== null;
   return {
     deviceId: device.id,
     name: device.displayName,
@@ -53,7 +54,7 @@ function createSummary(device, battery, clock, phoneReportedLevel, remainingMinu
     hasReading,
     isStale,
     isConnected: device.connected,
-    phoneReportedLevel: phoneReportedLevel?.isStale === false ? phoneReportedLevel.level : null,
+    phoneReportedLevel,
     receivedAt,
     readingTimeText: hasReading ? formatReadingTime(receivedAt, clock) : null,
     estimateText: hasFreshLevel && remainingMinutes !== null ? formatEstimate(remainingMinutes) : null,
@@ -63,7 +64,7 @@ function createSummary(device, battery, clock, phoneReportedLevel, remainingMinu
 
 /** The DeviceSummary of docs/services.md, or null for an unknown `deviceId`. */
 export const selectDeviceSummary = createSelector(
-  [selectDevice, selectBattery, selectClock, selectPhoneReportedLevel, selectRemainingMinutes],
+  [selectDevice, selectBattery, selectClock, selectPhoneReportedComponent, selectRemainingMinutes],
   (device, ...inputs) => (device ? createSummary(device, ...inputs) : null),
 );
 

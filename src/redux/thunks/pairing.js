@@ -16,7 +16,8 @@ export const loadBondedDevices = () => dispatch =>
           macAddress,
           name,
           deviceClass,
-          formFactor: getFormFactorFromDeviceClass(deviceClass),
+          // AirPods declare the headphones class, and most Apple models are earbuds.
+          formFactor: getProtocolFromUuids(uuids) === 'apple' ? 'earbuds' : getFormFactorFromDeviceClass(deviceClass),
           uuidProtocol: getProtocolFromUuids(uuids),
           isBonded: true,
           isConnected: connectedAddresses.includes(macAddress),

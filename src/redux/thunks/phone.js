@@ -35,4 +35,6 @@ export const requestPermission = name => async dispatch => {
 export const openPermissionSettings = name =>
   callService('permissions', ({permissions}) => permissions.openSettings(name));
 
+export const openBluetoothSettings = () => callService('permissions', ({bluetooth}) => bluetooth.openSettings());
+
 export const enableBluetooth = () => callService('enableBluetooth', ({bluetooth}) => bluetooth.requestEnable());

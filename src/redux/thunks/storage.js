@@ -22,6 +22,9 @@ const loadKeys =
     if (statuses.includes('quarantined')) {
       dispatch(updateStorageStatus({hasQuarantinedData: true}));
     }
+    if (statuses.includes('failed')) {
+      dispatch(updateStorageStatus({hasReadFailure: true}));
+    }
   };
 
 /** Loads everything except the readings. */

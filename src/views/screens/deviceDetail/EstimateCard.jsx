@@ -3,7 +3,7 @@ import {useSelector} from 'react-redux';
 import {selectDeviceSummary, selectRemainingMinutes} from '../../../redux/selectors/battery';
 import {selectDrainRate} from '../../../redux/selectors/history';
 import {getRemainingMinutes, REQUIRED_SESSION_COUNT} from '../../../rules/estimate';
-import {formatDuration} from '../../../text/formatTime';
+import {formatEstimatedDuration} from '../../../text/formatLevels';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import Icon from '../../components/Icon';
@@ -24,7 +24,7 @@ function getContent({sessionCount, percentPerHour}, remainingMinutes) {
   }
   return {
     title: remainingMinutes === null ? 'A full charge lasts' : 'Listening time left',
-    value: formatDuration(remainingMinutes ?? getRemainingMinutes(FULL_LEVEL, percentPerHour)),
+    value: formatEstimatedDuration(remainingMinutes ?? getRemainingMinutes(FULL_LEVEL, percentPerHour)),
     detail: `from your last ${sessionCount}\u00A0sessions`,
   };
 }

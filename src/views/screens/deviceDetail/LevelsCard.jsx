@@ -1,9 +1,9 @@
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {CARD_PADDING} from '../../../assets/dimensions';
-import {selectDeviceSummary, selectPhoneReportedLevel} from '../../../redux/selectors/battery';
+import {selectDeviceSummary, selectPhoneReportedComponent} from '../../../redux/selectors/battery';
 import {selectClock} from '../../../redux/selectors/phone';
-import {formatComponentCaption} from '../../../text/formatLevels';
+import {formatComponentCaption, formatPhoneReportedLevel} from '../../../text/formatLevels';
 import BatteryTiles from '../../components/BatteryTiles';
 import Card from '../../components/Card';
 import Divider from '../../components/Divider';
@@ -11,7 +11,7 @@ import ListRow from '../../components/ListRow';
 
 const getPhoneLevelNote = (component, time) => ({
   icon: 'cellphone',
-  title: `Phone reports ${component.level}%`,
+  title: formatPhoneReportedLevel(component.level),
   description: `One level for the pair, ${formatComponentCaption(component, time)}`,
 });
 
@@ -28,9 +28,9 @@ function getWaitingNote(device) {
 const LevelsCard = ({device, isWaitingExplained}) => {
   const {time} = useSelector(selectClock);
   const summary = useSelector(state => selectDeviceSummary(state, device.id));
-  const phoneReportedLevel = useSelector(state => selectPhoneReportedLevel(state, device.id));
+  const phoneComponent = useSelector(state => selectPhoneReportedComponent(state, device.id));
   const isWaiting = !summary.hasReading && !isWaitingExplained;
-  const note = phoneReportedLevel ? getPhoneLevelNote(phoneReportedLevel, time) : isWaiting && getWaitingNote(device);
+  const note = phoneComponent ? getPhoneLevelNote(phoneComponent, time) : isWaiting && getWaitingNote(device);
 
   return (
     <Card>

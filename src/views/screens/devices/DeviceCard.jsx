@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
-import {selectDeviceSummary, selectPhoneReportedLevel} from '../../../redux/selectors/battery';
+import {selectDeviceSummary} from '../../../redux/selectors/battery';
 import {selectDevice} from '../../../redux/selectors/devices';
 import {selectDrainRate} from '../../../redux/selectors/history';
 import {selectLastSeen} from '../../../redux/selectors/lastSeen';
@@ -23,7 +23,6 @@ const DeviceCard = ({deviceId}) => {
   const navigation = useNavigation();
   const device = useSelector(state => selectDevice(state, deviceId));
   const summary = useSelector(state => selectDeviceSummary(state, deviceId));
-  const phoneReportedLevel = useSelector(state => selectPhoneReportedLevel(state, deviceId));
   const isCollectingData = useSelector(state => selectDrainRate(state, deviceId).percentPerHour === null);
   const lastSeen = useSelector(state => selectLastSeen(state, deviceId));
   const clock = useSelector(selectClock);
@@ -31,7 +30,7 @@ const DeviceCard = ({deviceId}) => {
 
   const modelClass = getModelLabels(device).join(' · ');
   const connectionLabel = device.connected ? 'Connected' : 'Disconnected';
-  const statusLines = getStatusLines({summary, phoneReportedLevel, isCollectingData, lastSeen, clock});
+  const statusLines = getStatusLines({summary, isCollectingData, lastSeen, clock});
   const ageText = getAgeText(summary, clock);
   const labelParts = [summary.description, connectionLabel, ...statusLines.map(line => line.text), ageText];
 

@@ -1,3 +1,4 @@
+import {formatPhoneReportedLevel} from '../../../text/formatLevels';
 import {formatAge, formatDayAndTime} from '../../../text/formatTime';
 
 export function getAgeText({hasReading, isStale, receivedAt}, clock) {
@@ -25,11 +26,11 @@ function getLastSeenLine(lastSeen, clock) {
 }
 
 /** The `{icon, text}` lines at the bottom of a device card; never empty. */
-export function getStatusLines({summary, phoneReportedLevel, isCollectingData, lastSeen, clock}) {
+export function getStatusLines({summary, isCollectingData, lastSeen, clock}) {
   const hasLastSeenLine = lastSeen !== null && !summary.isConnected;
-  const hasPhoneLevel = phoneReportedLevel?.isStale === false;
+  const hasPhoneLevel = summary.phoneReportedLevel !== null;
   return [
-    hasPhoneLevel && {icon: 'cellphone', text: `Phone reports ${phoneReportedLevel.level}%`},
+    hasPhoneLevel && {icon: 'cellphone', text: formatPhoneReportedLevel(summary.phoneReportedLevel)},
     (summary.estimateText || !(hasLastSeenLine || hasPhoneLevel)) && getEstimateLine(summary, isCollectingData),
     hasLastSeenLine && getLastSeenLine(lastSeen, clock),
   ].filter(Boolean);

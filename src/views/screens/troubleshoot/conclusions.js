@@ -54,6 +54,7 @@ export const CONCLUSIONS = {
     summary: 'Not connected',
     sentence: "This device isn't connected to your phone.",
     advice: "Put it on, or pick it in your phone's Bluetooth settings. It may be connected to something else.",
+    action: 'openBluetoothSettings',
   },
   noAdvertisements: {
     icon: 'access-point-off',
@@ -100,6 +101,7 @@ export const CONCLUSIONS = {
     sentence: "This device isn't telling your phone its battery level.",
     advice:
       "Turn on Phone calls for it in your phone's Bluetooth settings, then reconnect. Some models never report one.",
+    action: 'openBluetoothSettings',
   },
   systemLevelOnly: {
     icon: 'information-outline',

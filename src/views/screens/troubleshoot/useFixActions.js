@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useDispatch} from 'react-redux';
-import {enableBluetooth} from '../../../redux/thunks/phone';
+import {enableBluetooth, openBluetoothSettings} from '../../../redux/thunks/phone';
 import {setMonitoringEnabled} from '../../../redux/thunks/settings';
 import {usePermissionRequest} from '../../hooks/usePermissionRequest';
 
@@ -14,6 +14,7 @@ export function useFixActions(deviceId) {
   return {
     allowBluetooth: {label: 'Allow nearby devices', onPress: () => requestPermission('bluetooth')},
     enableBluetooth: {label: 'Turn on Bluetooth', onPress: () => dispatch(enableBluetooth())},
+    openBluetoothSettings: {label: 'Bluetooth settings', onPress: () => dispatch(openBluetoothSettings())},
     resumeMonitoring: {label: 'Resume monitoring', onPress: () => dispatch(setMonitoringEnabled(true))},
     unrestrictBattery: {label: 'Change setting', onPress: () => requestPermission('unrestrictedBattery')},
     identify: {label: 'Identify my device', onPress: openIdentification},
