@@ -27,6 +27,17 @@ describe('links', () => {
     expect(getHeading('Devices')).toBeOnTheScreen();
   });
 
+  test('a link to a screen lower in the stack returns to it', async () => {
+    const app = await renderApp({devices});
+    await app.openDevice(APPLE_DEVICE);
+    await app.press(/^Find Nearby/);
+
+    await app.openDevice(APPLE_DEVICE);
+    await app.pressSystemBack();
+
+    expect(getHeading('Devices')).toBeOnTheScreen();
+  });
+
   test("a link switches from one device's screen to another's", async () => {
     const app = await renderApp({devices});
     await app.openDevice(APPLE_DEVICE);

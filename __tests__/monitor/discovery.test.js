@@ -2,11 +2,17 @@ import {SAMPLE_DEVICES} from '../../dev/simulator/sampleDevices';
 import {selectDevices} from '../../src/redux/selectors/devices';
 import {selectDiscovery, selectDiscoveryResults, selectIdentification} from '../../src/redux/selectors/search';
 import {startDiscovery} from '../../src/redux/slices/discovery';
-import {rejectCandidate, startIdentification} from '../../src/redux/slices/identification';
-import {saveDevice} from '../../src/redux/thunks/devices';
+import {rejectCandidate, startIdentification, stopIdentification} from '../../src/redux/slices/identification';
+import {resetIdentification, saveDevice} from '../../src/redux/thunks/devices';
 import {pairDevice} from '../../src/redux/thunks/pairing';
 import {getLevels} from '../support/appQueries';
-import {APPLE_DEVICE, FAST_PAIR_DEVICE, OPEN_CASE, createTestRuntime} from '../support/createTestRuntime';
+import {
+  APPLE_DEVICE,
+  FAST_PAIR_DEVICE,
+  FOREIGN_ADDRESS,
+  OPEN_CASE,
+  createTestRuntime,
+} from '../support/createTestRuntime';
 
 const KEYBOARD = {macAddress: '02:00:00:00:00:0A', name: 'Keyboard', deviceClass: 0x0540, rssi: -50};
 const OPEN = {left: 80, right: 75, case: 40, ...OPEN_CASE};
@@ -100,4 +106,54 @@ test('the case opened to identify a second pair gives the first pair no reading'
   const app = await startIdentifying('apple', {devices: [APPLE_DEVICE]});
   await app.broadcast(APPLE_DEVICE, OPEN);
   expect(getLevels(app, APPLE_DEVICE)).toEqual([null, null, null]);
+});
+
+test('turning Bluetooth on after a pairing starts no discovery', async () => {
+  const app = await startScan();
+  await app.dispatch(pairDevice(app.select(selectDiscoveryResults)[1]));
+  [false, true].forEach(app.phone.bluetooth.setEnabled);
+  await app.advance();
+  expect(app.phone.bluetooth.isDiscovering()).toBe(false);
+});
+
+test('the case opened to identify a second pair does not replace the levels of the pair being worn', async () => {
+  const app = await startScan({devices: [APPLE_DEVICE]});
+  await app.connect(APPLE_DEVICE);
+  await app.broadcast(APPLE_DEVICE, {left: 50, right: 50, rssi: -60, seconds: 20});
+  app.dispatch(startIdentification({protocol: 'apple'}));
+  await app.broadcast(APPLE_DEVICE, {...OPEN, mac: FOREIGN_ADDRESS});
+  expect([getLevels(app, APPLE_DEVICE), app.select(selectIdentification).candidate.mac]).toEqual([
+    [50, 50, null],
+    FOREIGN_ADDRESS,
+  ]);
+});
+
+test('identification left open in the background does not suspend readings', async () => {
+  const app = await startIdentifying('apple', {devices: [APPLE_DEVICE]});
+  app.phone.appState.setVisible(false);
+  await app.broadcast(APPLE_DEVICE, OPEN);
+  expect(getLevels(app, APPLE_DEVICE)).toEqual([80, 70, 40]);
+});
+
+test('the case that was opened for identification shows no popup after saving', async () => {
+  const app = await startIdentifying('fastPair');
+  await app.broadcast(FAST_PAIR_DEVICE, OPEN);
+  const {candidate} = app.select(selectIdentification);
+  await app.dispatch(saveDevice({bondedDevice: app.select(selectDiscoveryResults)[0], nameText: 'Mine', candidate}));
+  app.dispatch(stopIdentification());
+  await app.broadcast(FAST_PAIR_DEVICE, OPEN);
+  expect(app.phone.overlay.getModel()).toBeNull();
+});
+
+test.each([
+  ['headphones', {protocol: 'system', formFactor: 'headphones'}],
+  ['apple', {protocol: 'apple', formFactor: 'earbuds'}],
+])('resetting the identification of the %s device keeps only what its bond says', async (sampleKey, expectedFields) => {
+  const device = {...APPLE_DEVICE, macAddress: SAMPLE_DEVICES[sampleKey].macAddress};
+  const app = await createTestRuntime({devices: [device]});
+  app.phone.bluetooth.addBondedDevice(SAMPLE_DEVICES[sampleKey]);
+  await app.dispatch(resetIdentification(device.id));
+  expect(app.select(selectDevices)).toMatchObject([
+    {...expectedFields, modelId: null, capabilities: {splitBattery: false}},
+  ]);
 });

@@ -97,3 +97,12 @@ test('removing the device closes its popup', async () => {
   await app.dispatch(removeDevice(DEVICE.id));
   expect(app.phone.overlay.getModel()).toBeNull();
 });
+
+test('an overlay replaces the notification of the previous popup', async () => {
+  const {app} = await createPopupApp({grants: {overlay: false}});
+  await app.connect(DEVICE);
+  app.phone.permissions.setGrant('overlay', true);
+  app.dispatch(requestPopup(DEVICE.id));
+  await app.advance();
+  expect(app.phone.notifications.getVisible()).toEqual([]);
+});

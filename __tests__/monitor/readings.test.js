@@ -153,3 +153,20 @@ test('a reading is not overdue once one has arrived', async () => {
   await app.advance(2 * MINUTE_MS);
   expect(app.select(selectIsReadingOverdue, APPLE_DEVICE.id)).toBe(false);
 });
+
+test("Fast Pair earbuds do not take a pair of headphones' frame", async () => {
+  const app = await createConnectedApp(FAST_PAIR_DEVICE);
+  await app.broadcast(FAST_PAIR_DEVICE, {single: 90, mac: FOREIGN_ADDRESS});
+  expect(app.select(selectReadings, FAST_PAIR_DEVICE.id)).toEqual([]);
+});
+
+test('with two pairs of one model, an open case goes to the pair that is not being worn', async () => {
+  const secondDevice = {...APPLE_DEVICE, id: 'second', macAddress: '02:00:00:00:00:09'};
+  const app = await createConnectedApp(APPLE_DEVICE, [secondDevice]);
+  await app.broadcast(APPLE_DEVICE, {...WORN, rssi: -60, seconds: 20});
+  await app.broadcast(APPLE_DEVICE, {left: 30, right: 30, case: 20, ...OPEN_CASE, mac: FOREIGN_ADDRESS, seconds: 5});
+  expect([getLevels(app, APPLE_DEVICE), getLevels(app, secondDevice)]).toEqual([
+    [80, 70, null],
+    [30, 30, 20],
+  ]);
+});

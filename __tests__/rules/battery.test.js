@@ -64,3 +64,8 @@ test('with both buds charging the estimate uses the lower one', () => {
     70,
   );
 });
+
+test('a split frame ends the use of an advertised single level', () => {
+  const battery = applyFrame(createBattery({single: 90}), createFrame({left: 10, right: 10}), 2000);
+  expect(getActiveLevel(battery, 2000).level).toBe(10);
+});

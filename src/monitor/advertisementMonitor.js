@@ -1,7 +1,7 @@
 import {decodeAdvertisement} from '../protocols/decodeAdvertisement';
 import {acceptSource, deleteDevice, dropSource, setConnection} from '../redux/actions';
 import {selectDevice, selectDevices} from '../redux/selectors/devices';
-import {selectIdentification} from '../redux/selectors/search';
+import {selectIsIdentifying} from '../redux/selectors/search';
 import {updateDevice} from '../redux/slices/devices';
 import {
   attributeFrame,
@@ -21,12 +21,10 @@ export function startAdvertisementMonitor(context, batteries) {
 
   function handleAttributedFrame({deviceId, isTrusted, pairId}, {frame, time}) {
     const device = selectDevice(getState(), deviceId);
-    // The case that the user opens to identify one device must not be read as another of the same model.
-    const isAmbiguous = !device.connected && selectIdentification(getState()).isRunning;
-    if (isAmbiguous || (!isIdentified(device) && !isTrusted)) {
-      return;
-    }
     if (!isIdentified(device)) {
+      if (!isTrusted) {
+        return;
+      }
       dispatch(updateDevice({deviceId, changes: getModelFields(frame)}));
     }
     batteries.receiveFrame(deviceId, frame);
@@ -37,7 +35,9 @@ export function startAdvertisementMonitor(context, batteries) {
   onServiceEvent(services.bleScanner.addAdvertisementListener, advertisement => {
     const {mac, rssi} = advertisement;
     const observation = {mac, rssi, frame: decodeAdvertisement(advertisement), time: getMonotonicTime()};
-    const match = observation.frame && attributeFrame(attribution, observation, selectDevices(getState()));
+    // The case that the user opens to identify one device must not be taken for another of the same model.
+    const isAttributable = observation.frame && !(observation.frame.lidOpen && selectIsIdentifying(getState()));
+    const match = isAttributable && attributeFrame(attribution, observation, selectDevices(getState()));
     if (match) {
       handleAttributedFrame(match, observation);
     }

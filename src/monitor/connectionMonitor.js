@@ -1,9 +1,9 @@
-import {getProtocolFromUuids} from '../protocols/classifyDevice';
 import {reportConnectionEvent, setConnection} from '../redux/actions';
 import {selectDeviceByAddress, selectDevices} from '../redux/selectors/devices';
 import {selectCanUseBluetooth, selectIsAppVisible} from '../redux/selectors/phone';
 import {updateDevice} from '../redux/slices/devices';
 import {callService} from '../redux/thunks/callService';
+import {readClassification} from '../redux/thunks/pairing';
 import {isAdvertisingDevice} from '../rules/device';
 import {SECOND_MS} from '../rules/time';
 
@@ -26,9 +26,8 @@ export async function startConnectionMonitor({services, dispatch, getState, wait
 
   // Android may learn the UUIDs only at the first connection.
   async function classifyDevice({id, macAddress}) {
-    const bondedDevices = await dispatch(callService('connections', () => bluetooth.getBondedDevices(), []));
-    const uuids = bondedDevices.find(bondedDevice => bondedDevice.macAddress === macAddress)?.uuids ?? [];
-    if (getProtocolFromUuids(uuids) === 'apple') {
+    const classification = await dispatch(readClassification(macAddress));
+    if (classification?.uuidProtocol === 'apple') {
       dispatch(updateDevice({deviceId: id, changes: {protocol: 'apple'}}));
     }
   }

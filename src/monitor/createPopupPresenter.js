@@ -3,7 +3,7 @@ import {callService} from '../redux/thunks/callService';
 import {verifyPhoto} from '../redux/thunks/photo';
 import {POPUP_TIMEOUT_MS} from '../rules/popupTrigger';
 import {describeLevels} from '../text/notificationText';
-import {showNotification} from './notifications';
+import {cancelNotifications, showNotification} from './notifications';
 
 const showFallback = ({device}, timeoutMs, isUpdate) =>
   showNotification({
@@ -43,6 +43,9 @@ export function createPopupPresenter({services, dispatch, getState, getMonotonic
     const model = selectPopupModel(getState(), deviceId);
     if (model.device === null) {
       return;
+    }
+    if (popup?.isOverlay === false) {
+      await dispatch(cancelNotifications(popup.deviceId, ['popupFallback']));
     }
     let isOverlay = true;
     try {

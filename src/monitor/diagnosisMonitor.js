@@ -2,7 +2,7 @@ import {findUnknownAppleHeader} from '../protocols/apple';
 import {selectDevice} from '../redux/selectors/devices';
 import {selectCanUseBluetooth, selectIsAppVisible} from '../redux/selectors/phone';
 import {selectDiagnosis} from '../redux/selectors/search';
-import {startDiagnosis, updateDiagnosis} from '../redux/slices/diagnosis';
+import {updateDiagnosis} from '../redux/slices/diagnosis';
 import {countSimilarPairs} from '../rules/attribution';
 import {isFrameOfModel} from '../rules/device';
 import {SECOND_MS} from '../rules/time';
@@ -16,7 +16,7 @@ const UNKNOWN_MODEL_MIN_RSSI = -75;
 
 /** Collects what the radio hears while Troubleshoot is open. */
 export function startDiagnosisMonitor(context, advertisements) {
-  const {services, dispatch, getState, attribution, getMonotonicTime, createTimer, onAction, onChange} = context;
+  const {services, dispatch, getState, attribution, getMonotonicTime, createTimer, onChange} = context;
   const updateTimer = createTimer(updateEvidence);
   let listenStartTime = null;
   let heardTimes = {};
@@ -45,7 +45,7 @@ export function startDiagnosisMonitor(context, advertisements) {
     updateTimer.start(UPDATE_INTERVAL_MS);
     const device = selectDiagnosedDevice(getState());
     const time = getMonotonicTime();
-    if (!selectCanUseBluetooth(getState()) || !selectIsAppVisible(getState()) || !device.connected) {
+    if (!selectCanUseBluetooth(getState()) || !device.connected) {
       listenStartTime = time;
     }
     const evidence = {
@@ -62,17 +62,19 @@ export function startDiagnosisMonitor(context, advertisements) {
     }
   }
 
-  onAction(startDiagnosis, () => {
+  // A screen that is left open in the background collects nothing.
+  const selectActiveDeviceId = state => (selectIsAppVisible(state) ? selectDiagnosis(state).deviceId : null);
+
+  onChange(selectActiveDeviceId, deviceId => {
+    if (deviceId === null) {
+      updateTimer.cancel();
+      advertisements.removeSearchListener(handleAdvertisement);
+      return;
+    }
     listenStartTime = getMonotonicTime();
     heardTimes = {};
     unknownFrame = null;
     advertisements.addSearchListener(handleAdvertisement);
     updateEvidence();
-  });
-  onChange(selectDiagnosedDevice, device => {
-    if (!device) {
-      updateTimer.cancel();
-      advertisements.removeSearchListener(handleAdvertisement);
-    }
   });
 }

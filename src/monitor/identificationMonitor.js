@@ -23,7 +23,7 @@ export function startIdentificationMonitor({dispatch, getState, onAction, onChan
     if (!identificationState || rejectedAddresses.includes(mac)) {
       return;
     }
-    // A disconnected device claims any open case of its model, which may be the user's second pair.
+    // A disconnected device may have taken the user's second pair for its own before identification began.
     const owner = selectDevice(getState(), advertisements.findAddressOwnerId(mac));
     if ((owner?.connected && owner.id !== deviceId) || (candidate && candidate.frame.protocol !== frame.protocol)) {
       return;

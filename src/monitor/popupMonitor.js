@@ -1,4 +1,4 @@
-import {reportConnectionEvent, requestPopup} from '../redux/actions';
+import {acceptSource, reportConnectionEvent, requestPopup} from '../redux/actions';
 import {selectIsMonitoring} from '../redux/selectors/monitoring';
 import {selectPopupSettings} from '../redux/selectors/settings';
 import {CLOSED_LID, applyLidFrame, isSameOpening} from '../rules/popupTrigger';
@@ -21,14 +21,16 @@ export function startPopupMonitor(context, advertisements) {
     }
   }
 
-  advertisements.addFrameListener(({device, frame, time}) => {
-    const {lid, hasOpened} = applyLidFrame(lids.get(device.id) ?? CLOSED_LID, frame, time);
-    lids.set(device.id, lid);
-    // Identification asks the user to open the case, and the popup would cover its question.
-    if (hasOpened && !getState().identification.isRunning) {
-      handleTrigger(device.id, 'lid');
-    }
-  });
+  /** Returns whether `frame` begins a new opening. */
+  function updateLid(deviceId, frame) {
+    const {lid, hasOpened} = applyLidFrame(lids.get(deviceId) ?? CLOSED_LID, frame, getMonotonicTime());
+    lids.set(deviceId, lid);
+    return hasOpened;
+  }
+
+  advertisements.addFrameListener(({device, frame}) => updateLid(device.id, frame) && handleTrigger(device.id, 'lid'));
+  // The user opened this case because identification asked for it, and has just seen its levels.
+  onAction(acceptSource, ({deviceId, observation}) => updateLid(deviceId, observation.frame));
   onAction(reportConnectionEvent, ({deviceId, isConnected}) => isConnected && handleTrigger(deviceId, 'connect'));
   onAction(requestPopup, presenter.show);
 }

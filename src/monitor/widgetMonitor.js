@@ -11,7 +11,16 @@ const MIN_REDRAW_INTERVAL_MS = MINUTE_MS;
 
 /** The part of a WidgetModel that the user edits. A change redraws at once. */
 const getEditSignature = ({size, appearance, layout, theme, status, device}) =>
-  JSON.stringify([size, appearance, layout, appearance === 'theme' && theme, status, device?.deviceId, device?.name]);
+  JSON.stringify([
+    size,
+    appearance,
+    layout,
+    appearance === 'theme' && theme,
+    status,
+    device?.deviceId,
+    device?.name,
+    device?.components.length,
+  ]);
 
 /** The part of a WidgetModel that can change without a reading. */
 const getStatusSignature = ({device}) =>

@@ -28,3 +28,9 @@ export const isAudioDeviceClass = deviceClass => Object.values(AUDIO_DEVICE_CLAS
 /** A first guess, since the class has no value for earbuds. A model id or split levels override it. */
 export const getFormFactorFromDeviceClass = deviceClass =>
   deviceClass === AUDIO_DEVICE_CLASSES.wearableHeadset ? 'earbuds' : 'headphones';
+
+/** Returns `{uuidProtocol, formFactor}`. AirPods declare the headphones class, and most Apple models are earbuds. */
+export function classifyBondedDevice({deviceClass, uuids}) {
+  const uuidProtocol = getProtocolFromUuids(uuids);
+  return {uuidProtocol, formFactor: uuidProtocol === 'apple' ? 'earbuds' : getFormFactorFromDeviceClass(deviceClass)};
+}

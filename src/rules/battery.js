@@ -47,6 +47,7 @@ function updateComponent(component, level, isCharging, time) {
 export function applyFrame(battery, frame, time, chargingHoldMs = 0) {
   const hasSingle = frame.single !== null;
   const isSingleCharging = frame.singleCharging || !hasElapsed(chargingHoldMs, battery.singleChargingAt, time);
+  const remainingSingleSource = battery.singleSource === 'system' ? 'system' : null;
   return {
     left: updateComponent(battery.left, frame.left, frame.leftCharging, time),
     right: updateComponent(battery.right, frame.right, frame.rightCharging, time),
@@ -54,7 +55,7 @@ export function applyFrame(battery, frame, time, chargingHoldMs = 0) {
     single: hasSingle ? createComponent(frame.single, isSingleCharging, time) : battery.single,
     leftInCase: frame.leftInCase,
     rightInCase: frame.rightInCase,
-    singleSource: hasSingle ? 'advert' : battery.singleSource,
+    singleSource: hasSingle ? 'advert' : remainingSingleSource,
     singleChargingAt: frame.singleCharging ? time : battery.singleChargingAt,
     advertAt: time,
     readingAt: battery.readingAt,

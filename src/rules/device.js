@@ -30,17 +30,21 @@ function getFastPairFields({single}) {
 export const getModelFields = frame => (frame.protocol === 'apple' ? getAppleFields(frame) : getFastPairFields(frame));
 
 /** Until a frame identifies it, a device shows the system level. Only the Apple UUID selects a protocol unconfirmed. */
+export const getUnidentifiedFields = ({uuidProtocol, formFactor}) => ({
+  protocol: uuidProtocol === 'apple' ? 'apple' : 'system',
+  modelKey: 'generic',
+  modelId: null,
+  color: null,
+  formFactor,
+  capabilities: SINGLE_LEVEL_CAPABILITIES,
+});
+
 export const createDevice = ({id, displayName, bondedDevice, time}) => ({
   id,
   macAddress: bondedDevice.macAddress,
   displayName,
   bluetoothName: bondedDevice.name,
-  protocol: bondedDevice.uuidProtocol === 'apple' ? 'apple' : 'system',
-  modelKey: 'generic',
-  modelId: null,
-  color: null,
-  formFactor: bondedDevice.formFactor,
-  capabilities: SINGLE_LEVEL_CAPABILITIES,
+  ...getUnidentifiedFields(bondedDevice),
   connected: false,
   lastSeenEnabled: false,
   autoPause: false,
@@ -53,9 +57,16 @@ export const isIdentified = device => device.modelKey !== 'generic';
 export const isAdvertisingDevice = device => device.protocol !== 'system';
 
 /** Whether `frame`, which may be null, could come from a pair of the same model and color as `device`. */
-export const isFrameOfModel = (device, frame) =>
-  frame?.protocol === device.protocol &&
-  (device.modelId === null || (frame.modelId === device.modelId && frame.color === device.color));
+export function isFrameOfModel(device, frame) {
+  if (frame?.protocol !== device.protocol) {
+    return false;
+  }
+  // A Fast Pair frame has no model id, but earbuds and headphones differ in their number of levels.
+  if (device.protocol === 'fastPair') {
+    return device.capabilities.splitBattery === (frame.single === null);
+  }
+  return device.modelId === null || (frame.modelId === device.modelId && frame.color === device.color);
+}
 
 export function getComponentKeys({capabilities}) {
   if (!capabilities.splitBattery) {

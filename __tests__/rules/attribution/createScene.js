@@ -17,6 +17,7 @@ export const FAST_PAIR_DEVICE = {
   protocol: 'fastPair',
   modelId: null,
   color: null,
+  capabilities: {splitBattery: true},
   connected: true,
 };
 export const DISCONNECTED_DEVICE = {...APPLE_DEVICE, connected: false};

@@ -133,7 +133,7 @@ describe('identification', () => {
     await app.press('Cancel');
     await app.press('Back');
 
-    expect(screen.getByLabelText('Left unknown, no reading yet')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Battery unknown, no reading yet')).toBeOnTheScreen();
   });
 
   test('"Look for left and right levels" turns one tile into three', async () => {

@@ -186,3 +186,14 @@ test.each([
 test.each(['far', 'nearby', 'close', 'veryClose'])('the trend text is legible in the band %s', band => {
   expect(getContrastRatio(FINDER_PALETTE[band].accent, FINDER_PALETTE[band].background)).toBeGreaterThanOrEqual(4.5);
 });
+
+test('Bluetooth that comes on in the background starts the search only when the app returns', async () => {
+  const app = await openFinder({preparePhone: phone => phone.bluetooth.setEnabled(false)});
+  await app.perform(() => app.phone.appState.setVisible(false));
+  await app.perform(() => app.phone.bluetooth.setEnabled(true));
+  expect(app.phone.bleScanner.getMode()).toBe('lowPower');
+
+  await app.perform(() => app.phone.appState.setVisible(true));
+
+  expect(app.phone.bleScanner.getMode()).toBe('search');
+});

@@ -87,3 +87,13 @@ test('a device with one level says so and offers to look for more', async () => 
   await app.press('Look for left and right levels');
   expect(app.select(selectIdentification).isRunning).toBe(true);
 });
+
+test('the screen polls nothing while the app is in the background', async () => {
+  const app = await openTroubleshoot(APPLE_DEVICE);
+  await app.perform(() => app.phone.appState.setVisible(false));
+  const getLevel = jest.spyOn(app.phone.services.systemBattery, 'getLevel');
+  await app.advance(6000);
+  getLevel.mockClear();
+  await app.advance(60000);
+  expect(getLevel).not.toHaveBeenCalled();
+});

@@ -5,6 +5,9 @@ export const selectFinder = state => state.finder;
 
 export const selectIdentification = state => state.identification;
 
+/** False while the screen that identifies is left open in the background. */
+export const selectIsIdentifying = state => state.identification.isRunning && state.phone.isAppVisible;
+
 export const selectDiagnosis = state => state.diagnosis;
 
 export const selectDiscovery = state => state.discovery;

@@ -1,10 +1,11 @@
 import {v4 as createUuid} from 'uuid';
-import {createDevice, getModelFields} from '../../rules/device';
+import {createDevice, getModelFields, getUnidentifiedFields} from '../../rules/device';
 import {parseDeviceName} from '../../rules/deviceName';
-import {acceptSource, deleteDevice} from '../actions';
-import {selectDeviceByAddress} from '../selectors/devices';
+import {acceptSource, deleteDevice, dropSource} from '../actions';
+import {selectDevice, selectDeviceByAddress} from '../selectors/devices';
 import {addDevice, updateDevice} from '../slices/devices';
 import {clearLastSeen} from '../slices/lastSeen';
+import {readClassification} from './pairing';
 import {saveChange} from './storage';
 
 /** `changes` sets `autoPause`, `lastSeenEnabled` or `leftBehindEnabled`. */
@@ -18,6 +19,14 @@ export const identifyDevice =
     dispatch(acceptSource({deviceId, observation: candidate}));
     return storage.flush();
   };
+
+/** "These aren't my levels". The model goes too, since it may have come from confirming someone else's pair. */
+export const resetIdentification = deviceId => async (dispatch, getState) => {
+  const {macAddress, formFactor} = selectDevice(getState(), deviceId);
+  const classification = (await dispatch(readClassification(macAddress))) ?? {uuidProtocol: null, formFactor};
+  dispatch(dropSource(deviceId));
+  return dispatch(saveChange(updateDevice({deviceId, changes: getUnidentifiedFields(classification)})));
+};
 
 /**
  * Saves a bonded discovery result under the typed `nameText`. `candidate` is null if identification was skipped.

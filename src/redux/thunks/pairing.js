@@ -1,7 +1,18 @@
-import {getFormFactorFromDeviceClass, getProtocolFromUuids, isAudioDeviceClass} from '../../protocols/classifyDevice';
+import {classifyBondedDevice, isAudioDeviceClass} from '../../protocols/classifyDevice';
 import {selectDiscovery} from '../selectors/search';
-import {mergeDiscoveryResults, updateDiscovery} from '../slices/discovery';
+import {mergeDiscoveryResults, stopDiscovery} from '../slices/discovery';
 import {callService} from './callService';
+
+/** Resolves to classifyBondedDevice's result, or to null if the device is not bonded or Bluetooth is off. */
+export const readClassification = macAddress =>
+  callService(
+    'connections',
+    async ({bluetooth}) => {
+      const bondedDevice = (await bluetooth.getBondedDevices()).find(device => device.macAddress === macAddress);
+      return bondedDevice ? classifyBondedDevice(bondedDevice) : null;
+    },
+    null,
+  );
 
 /** Adds the bonded audio devices to the discovery results. */
 export const loadBondedDevices = () => dispatch =>
@@ -16,9 +27,7 @@ export const loadBondedDevices = () => dispatch =>
           macAddress,
           name,
           deviceClass,
-          // AirPods declare the headphones class, and most Apple models are earbuds.
-          formFactor: getProtocolFromUuids(uuids) === 'apple' ? 'earbuds' : getFormFactorFromDeviceClass(deviceClass),
-          uuidProtocol: getProtocolFromUuids(uuids),
+          ...classifyBondedDevice({deviceClass, uuids}),
           isBonded: true,
           isConnected: connectedAddresses.includes(macAddress),
         }))
@@ -35,7 +44,7 @@ export const pairDevice =
   result =>
   async (dispatch, getState, {services: {bluetooth}}) => {
     const {macAddress} = result;
-    dispatch(updateDiscovery({status: 'finished', remainingSeconds: 0}));
+    dispatch(stopDiscovery());
     // Pairing still works, only more slowly, if the cancel fails.
     await Promise.allSettled([bluetooth.cancelDiscovery()]);
     const outcome = await bluetooth.pairDevice(macAddress).catch(() => 'failed');

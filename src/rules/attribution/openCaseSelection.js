@@ -19,11 +19,22 @@ const canConfirm = (sources, source, sender) =>
   canTakePair(sources, source, sender.pair) &&
   (!source.isConfirmed || hasPairFallenSilent(source, sender));
 
+const isWearingOtherPair = ({pair, device}, sender) =>
+  device.connected && pair !== null && pair !== sender.pair && pair.latestSender.lastFrame.wornCount === 2;
+
+/** A case with a bud in it is unlikely to belong to a device whose buds are both worn, if another device fits. */
+function findEligibleSources(sources, sender) {
+  const matchingSources = sources.filter(source => canConfirm(sources, source, sender));
+  const idleSources = matchingSources.filter(source => !isWearingOtherPair(source, sender));
+  const hasOwner = sources.some(source => source.pair === sender.pair);
+  return idleSources.length > 0 || hasOwner ? idleSources : matchingSources;
+}
+
 export function selectByOpenCase(sources, sender) {
   if (!isNearOpenCase(sender)) {
     return;
   }
-  const eligibleSources = sources.filter(source => canConfirm(sources, source, sender));
+  const eligibleSources = findEligibleSources(sources, sender);
   const connectedSources = eligibleSources.filter(source => source.device.connected);
   const preferredSources = connectedSources.length > 0 ? connectedSources : eligibleSources;
   // Between two saved devices of one model, only a connection can decide.

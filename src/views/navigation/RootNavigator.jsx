@@ -49,7 +49,7 @@ const RootNavigator = ({incomingUrl, onUrlOpened}) => {
       const route = getLinkRoute(incomingUrl);
       onUrlOpened();
       if (route) {
-        navigationRef.navigate(route.name, route.params);
+        navigationRef.navigate(route.name, route.params, {pop: true});
       }
     }
   }, [isReady, incomingUrl, onUrlOpened, navigationRef]);

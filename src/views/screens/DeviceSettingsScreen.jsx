@@ -1,7 +1,6 @@
 import {useDispatch, useSelector} from 'react-redux';
-import {dropSource} from '../../redux/actions';
 import {selectDevice} from '../../redux/selectors/devices';
-import {removeDevice} from '../../redux/thunks/devices';
+import {removeDevice, resetIdentification} from '../../redux/thunks/devices';
 import {isIdentified} from '../../rules/device';
 import LinkRow from '../components/LinkRow';
 import ListRow from '../components/ListRow';
@@ -20,7 +19,7 @@ const DeviceSettingsScreen = ({navigation, route}) => {
   const openIdentify = () => navigation.navigate('Identify', {deviceId});
 
   const rejectLevels = () => {
-    dispatch(dropSource(deviceId));
+    dispatch(resetIdentification(deviceId));
     openIdentify();
   };
 

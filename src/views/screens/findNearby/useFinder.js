@@ -1,7 +1,7 @@
 import {useFocusEffect} from '@react-navigation/native';
-import {useCallback, useState} from 'react';
+import {useCallback, useEffect, useState} from 'react';
 import {useDispatch, useSelector, useStore} from 'react-redux';
-import {selectCanUseBluetooth, selectFailures, selectGrants} from '../../../redux/selectors/phone';
+import {selectCanUseBluetooth, selectFailures, selectGrants, selectIsAppVisible} from '../../../redux/selectors/phone';
 import {selectFinder} from '../../../redux/selectors/search';
 import {startFinder, stopFinder} from '../../../redux/slices/finder';
 
@@ -19,11 +19,22 @@ function selectPhase(state, isStopped) {
   return 'scan' in selectFailures(state) ? 'scanFailed' : band;
 }
 
+/** Follows Bluetooth, except that it waits for the app to be visible before it turns true. */
+function useCanSearch() {
+  const canUseBluetooth = useSelector(selectCanUseBluetooth);
+  const isAppVisible = useSelector(selectIsAppVisible);
+  const [canSearch, setCanSearch] = useState(canUseBluetooth && isAppVisible);
+  useEffect(() => {
+    setCanSearch(couldSearch => canUseBluetooth && (couldSearch || isAppVisible));
+  }, [canUseBluetooth, isAppVisible]);
+  return canSearch;
+}
+
 /** Runs the finder while the screen is focused and Bluetooth is usable. `phase` is a key of PHASE_CONTENT. */
 export function useFinder(deviceId) {
   const dispatch = useDispatch();
   const store = useStore();
-  const canUseBluetooth = useSelector(selectCanUseBluetooth);
+  const canSearch = useCanSearch();
   const {status, remainingSeconds, trend, isUncertain} = useSelector(selectFinder);
   const [isStopped, setIsStopped] = useState(false);
   const phase = useSelector(state => selectPhase(state, isStopped));
@@ -40,7 +51,7 @@ export function useFinder(deviceId) {
 
   useFocusEffect(
     useCallback(() => {
-      if (!canUseBluetooth) {
+      if (!canSearch) {
         return undefined;
       }
       startSearch();
@@ -50,9 +61,9 @@ export function useFinder(deviceId) {
           dispatch(stopFinder());
         }
       };
-    }, [canUseBluetooth, deviceId, dispatch, startSearch, store]),
+    }, [canSearch, deviceId, dispatch, startSearch, store]),
   );
 
-  const isRunning = canUseBluetooth && !isStopped && status !== 'ended';
+  const isRunning = canSearch && !isStopped && status !== 'ended';
   return {phase, isRunning, remainingSeconds, trend, isUncertain, startSearch, stopSearch};
 }
