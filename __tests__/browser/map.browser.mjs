@@ -108,6 +108,7 @@ test('no label overlaps another, the pin or a control', async testContext => {
 for (const [description, lat, lon, expectedName] of [
   ['a town under the pin', 43.695, 7.265, 'Nice'],
   ['empty country', -24.2, 131.1, 'Alice Springs'],
+  ["empty country whose nearest places lie on the view's edge", -25.3, 133.2, 'Alice Springs'],
   ['the east of the date line', -16.8, -179.99, 'Labasa'],
   ['the west of the date line', -16.8, 180, 'Labasa'],
   ['0, 0', 0, 0, 'Abidjan'],

@@ -7,9 +7,9 @@ import {MAX_TERRAIN_ZOOM} from './zoomLevels';
 const POINTER_CANDIDATE_COUNT = 8;
 
 /** Resolves to the places in a view around `viewCenter`, most populous first, with their distance from `pin`. */
-export async function loadPlacesInView(map, {viewCenter, zoom, pin}) {
+export async function loadPlacesInView(map, {viewCenter, zoom, pin, marginPx = 0}) {
   const centerPx = map.project(viewCenter, zoom);
-  const halfSize = map.getSize().divideBy(2);
+  const halfSize = map.getSize().divideBy(2).subtract([marginPx, marginPx]);
   const places = await loadPlaces(bounds(centerPx.subtract(halfSize), centerPx.add(halfSize)), zoom);
   return places.map(({position, ...place}) => {
     const latLng = map.unproject(position, zoom);

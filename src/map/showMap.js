@@ -12,6 +12,9 @@ const {MAX_LATITUDE} = Projection.SphericalMercator;
 // Beyond this, the pin would touch the edge of the projection.
 const MAX_PIN_LATITUDE = 84;
 
+// A place nearer than this to the view's edge may have no room for its label, so it does not orient the user.
+const LABEL_MARGIN_PX = 32;
+
 function createMap() {
   const hasMotion = !window.matchMedia('(prefers-reduced-motion: reduce)').matches;
   const map = createLeafletMap('map', {
@@ -51,7 +54,7 @@ export async function showMap({lat, lon, accuracyM}, colors, onError) {
   }
 
   const pin = latLng(lat, lon);
-  const loadPlacesAroundPin = zoom => loadPlacesInView(map, {viewCenter: pin, zoom, pin});
+  const loadPlacesAroundPin = zoom => loadPlacesInView(map, {viewCenter: pin, zoom, pin, marginPx: LABEL_MARGIN_PX});
   const closeUpZoom = getCloseUpZoom({lat, accuracyM}, map.getSize());
   const overviewZoom = await findOverviewZoom(closeUpZoom, async zoom => (await loadPlacesAroundPin(zoom)).length);
 
