@@ -1,4 +1,5 @@
 import {retryOnce} from './retryOnce';
+import {serializeValue} from './serializeValue';
 
 /**
  * Writes one key at a time, in the order of the changes. A newer value replaces a waiting one.
@@ -10,7 +11,7 @@ export function createWriteQueue({keyValueStore, isLocked, onFlushed}) {
   let isFlushWaiting = false;
 
   const writeValue = (key, value) =>
-    value === undefined ? keyValueStore.removeItem(key) : keyValueStore.setItem(key, JSON.stringify(value));
+    value === undefined ? keyValueStore.removeItem(key) : keyValueStore.setItem(key, serializeValue(value));
 
   async function writeEntries() {
     isFlushWaiting = false;
