@@ -19,6 +19,9 @@ export const createFakeNotifications = ({clock, reportEffect, permissions, links
       return;
     }
     const {id, timeoutMs, isUpdate} = notification;
+    if (isUpdate && !entries.has(id)) {
+      return;
+    }
     removeEntry(id);
     entries.set(id, {notification, timerHandle: timeoutMs ? clock.setTimeout(() => cancel(id), timeoutMs) : null});
     reportEffect(isUpdate ? 'notificationUpdated' : 'notification', {notification});

@@ -41,6 +41,14 @@ test('a notification is dropped without the permission', async () => {
   expect(notifications.getVisible()).toEqual([]);
 });
 
+test('an update does not bring a dismissed notification back', async () => {
+  const {services, notifications} = createFakePhone();
+  await services.notifications.show({id: 'popup'});
+  notifications.dismiss('popup');
+  await services.notifications.show({id: 'popup', isUpdate: true});
+  expect(notifications.getVisible()).toEqual([]);
+});
+
 test('a notification is removed at its timeout', async () => {
   const {services, notifications, clock} = createFakePhone();
   await services.notifications.show({id: 'popup', timeoutMs: 8000});
